@@ -1,0 +1,45 @@
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+
+from burjlens import health
+from burjlens.accounts import endpoints as accounts
+from burjlens.config import Settings
+from burjlens.database import create_database_engine
+from burjlens.entitlements import endpoints as entitlements
+from burjlens.errors import ErrorResponse, register_error_handlers
+from burjlens.events import endpoints as events
+from burjlens.pages import endpoints as pages
+from burjlens.registry_uploads import endpoints as registry_uploads
+from burjlens.snapshots import endpoints as snapshots
+from burjlens.watchlists import endpoints as watchlists
+
+
+@asynccontextmanager
+async def manage_engine(app: FastAPI) -> AsyncIterator[None]:
+    app.state.engine = create_database_engine(app.state.settings.database_url)
+    yield
+    app.state.engine.dispose()
+
+
+def create_api() -> FastAPI:
+    """The routes without settings, which is enough to generate the OpenAPI file."""
+    app = FastAPI(
+        title="BurjLens API",
+        version="1.0.0",
+        lifespan=manage_engine,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+        docs=None,
+    )
+    register_error_handlers(app)
+    for module in (snapshots, health, accounts, watchlists, entitlements, events, registry_uploads, pages):
+        app.include_router(module.router)
+    return app
+
+
+def create_app(settings: Settings | None = None) -> FastAPI:
+    app = create_api()
+    app.state.settings = settings or Settings()
+    return app
