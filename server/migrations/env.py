@@ -2,8 +2,9 @@ from alembic import context
 from sqlalchemy import Connection
 from sqlmodel import SQLModel
 
-# Importing the application registers every table model in SQLModel.metadata.
-import burjlens.app  # noqa: F401
+# These imports register every table model in SQLModel.metadata.
+import burjlens.app
+import burjlens.worker.models  # noqa: F401
 from burjlens.config import DatabaseSettings
 from burjlens.database import create_database_engine
 

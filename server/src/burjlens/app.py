@@ -6,7 +6,7 @@ from fastapi import FastAPI
 from burjlens import health
 from burjlens.accounts import endpoints as accounts
 from burjlens.config import Settings
-from burjlens.database import create_database_engine
+from burjlens.database import open_engine
 from burjlens.entitlements import endpoints as entitlements
 from burjlens.errors import ErrorResponse, register_error_handlers
 from burjlens.events import endpoints as events
@@ -18,9 +18,9 @@ from burjlens.watchlists import endpoints as watchlists
 
 @asynccontextmanager
 async def manage_engine(app: FastAPI) -> AsyncIterator[None]:
-    app.state.engine = create_database_engine(app.state.settings.database_url)
-    yield
-    app.state.engine.dispose()
+    with open_engine(app.state.settings.database_url) as engine:
+        app.state.engine = engine
+        yield
 
 
 def create_api() -> FastAPI:

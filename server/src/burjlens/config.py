@@ -15,6 +15,11 @@ class EnvironmentSettings(BaseSettings):
     model_config = SettingsConfigDict(env_ignore_empty=True, hide_input_in_errors=True)
 
 
+class ProxySettings(EnvironmentSettings):
+    # Uvicorn's own default trusts loopback, which would let any local client choose its address.
+    forwarded_allow_ips: str | None = None
+
+
 class DatabaseSettings(EnvironmentSettings):
     database_url: str = Field(pattern=r"^postgres(ql)?://", repr=False)
 

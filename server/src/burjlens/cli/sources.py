@@ -1,0 +1,3 @@
+import typer
+
+app = typer.Typer(help="Fetch the pipeline's inputs.", no_args_is_help=True)
