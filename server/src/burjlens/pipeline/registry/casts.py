@@ -1,0 +1,65 @@
+"""Casts from a cell's text to a column type, as DuckDB macros shared by all formats."""
+
+from enum import StrEnum
+
+
+class ColumnType(StrEnum):
+    """Each value names the macro that casts the column."""
+
+    TEXT = "cast_text"
+    LABEL = "cast_label"
+    AMOUNT = "cast_amount"
+    SIZE = "cast_size"
+    FRACTION = "cast_fraction"
+    COUNT = "cast_count"
+    # Returns text, because the order of day and month is a property of the whole file (see dates.py).
+    DATE = "cast_date_text"
+
+
+# One separator before three digits ("1,500", "1.500") is a thousands separator or a decimal mark. The quantity decides,
+# since at most one reading is plausible: `is_grouped` is that decision.
+CREATE_CAST_MACROS = r"""
+CREATE MACRO raise_invalid_value(column_name, cell, expectation) AS
+    error(printf('column %s has the value "%s"; expected %s', column_name, coalesce(cell, ''), expectation));
+
+CREATE MACRO cast_text(cell, column_name) AS nullif(trim(cell), '');
+
+CREATE MACRO cast_label(cell, column_name) AS nullif(lower(trim(cell)), '');
+
+CREATE MACRO cast_date_text(cell, column_name) AS nullif(trim(cell), '');
+
+CREATE MACRO parse_digits(digits, is_grouped) AS CASE
+    WHEN regexp_full_match(digits, '-?[1-9]\d{0,2}[.,]\d{3}') AND is_grouped
+        THEN translate(digits, '.,', '')::DOUBLE
+    WHEN regexp_full_match(digits, '-?\d*[.,]?\d+([eE][+-]?\d+)?') THEN replace(digits, ',', '.')::DOUBLE
+    WHEN regexp_full_match(digits, '-?\d{1,3}(,\d{2,3})*,\d{3}(\.\d+)?') THEN replace(digits, ',', '')::DOUBLE
+    WHEN regexp_full_match(digits, '-?\d{1,3}(\.\d{3})+(,\d+)?') THEN translate(digits, ',.', '.')::DOUBLE
+END;
+
+CREATE MACRO cast_number(cell, column_name, is_grouped) AS CASE
+    WHEN cell IS NULL THEN NULL
+    -- The registries' own spelling, which needs no further matching.
+    WHEN regexp_full_match(cell, '\d+(\.\d\d?)?') THEN cell::DOUBLE
+    WHEN trim(cell) = '' THEN NULL
+    ELSE coalesce(
+        parse_digits(regexp_replace(cell, '(?i)AED|[\s\pZ''’+]', '', 'g'), is_grouped),
+        raise_invalid_value(column_name, cell, 'a number')
+    )
+END;
+
+CREATE MACRO cast_amount(cell, column_name) AS cast_number(cell, column_name, true);
+
+CREATE MACRO cast_count(cell, column_name) AS cast_number(cell, column_name, true);
+
+CREATE MACRO cast_size(cell, column_name) AS cast_number(cell, column_name, regexp_matches(cell, '^\s*\d[.,]'));
+
+CREATE MACRO cast_fraction(cell, column_name) AS cast_number(cell, column_name, false);
+
+CREATE MACRO parse_bedroom_count(label) AS CASE
+    WHEN label = 'studio' THEN 0
+    ELSE try_cast(
+        regexp_extract(label, '^(\d\d?)(\.0+)?\+? ?(b/?r|bhk|(bed ?rooms?|beds?|rooms?)( ?(\+|&|and) ?hall)?)?$', 1)
+        AS TINYINT
+    )
+END;
+"""
