@@ -39,6 +39,11 @@ def upgrade() -> None:
         sa.Column("expires_at", TIMESTAMP, nullable=False),
     )
     op.create_table(
+        "used_nonce",
+        sa.Column("nonce_hash", sa.String(), primary_key=True),
+        sa.Column("expires_at", TIMESTAMP, nullable=False),
+    )
+    op.create_table(
         "rate_limit_counter",
         sa.Column("key_hash", sa.String(), primary_key=True),
         sa.Column("request_count", sa.Integer(), nullable=False),
@@ -70,6 +75,7 @@ def downgrade() -> None:
     op.drop_table("watchlist_item")
     op.drop_table("apple_revocation")
     op.drop_table("rate_limit_counter")
+    op.drop_table("used_nonce")
     op.drop_table("email_code")
     op.drop_table("account_session")
     op.drop_table("identity")

@@ -2,10 +2,7 @@ from datetime import UTC, datetime
 from enum import StrEnum
 from uuid import UUID, uuid4
 
-from sqlalchemy import DateTime
 from sqlmodel import Field, SQLModel
-
-TIMESTAMP = DateTime(timezone=True)
 
 
 def get_current_time() -> datetime:
@@ -24,7 +21,7 @@ class Account(SQLModel, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     email: str | None = Field(default=None, unique=True)
     provider: Provider
-    created_at: datetime = Field(default_factory=get_current_time, sa_type=TIMESTAMP)
+    created_at: datetime = Field(default_factory=get_current_time)
 
 
 class Identity(SQLModel, table=True):
@@ -43,18 +40,27 @@ class AccountSession(SQLModel, table=True):
 
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     account_id: UUID = Field(foreign_key="account.id", ondelete="CASCADE", index=True)
-    expires_at: datetime = Field(sa_type=TIMESTAMP, index=True)
+    expires_at: datetime = Field(index=True)
 
 
 class EmailCode(SQLModel, table=True):
-    """The latest one-time code of an address. Both are stored as keyed hashes."""
+    """The latest one-time code of an address and purpose. Both are stored as keyed hashes."""
 
     __tablename__ = "email_code"
 
     email_hash: str = Field(primary_key=True)
     code_hash: str
     attempt_count: int = 0
-    expires_at: datetime = Field(sa_type=TIMESTAMP)
+    expires_at: datetime
+
+
+class UsedNonce(SQLModel, table=True):
+    """The nonce of an accepted Apple identity token, kept until that token expires."""
+
+    __tablename__ = "used_nonce"
+
+    nonce_hash: str = Field(primary_key=True)
+    expires_at: datetime
 
 
 class RateLimitCounter(SQLModel, table=True):
@@ -62,7 +68,7 @@ class RateLimitCounter(SQLModel, table=True):
 
     key_hash: str = Field(primary_key=True)
     request_count: int
-    expires_at: datetime = Field(sa_type=TIMESTAMP)
+    expires_at: datetime
 
 
 class AppleRevocation(SQLModel, table=True):
@@ -73,4 +79,4 @@ class AppleRevocation(SQLModel, table=True):
     id: UUID = Field(default_factory=uuid4, primary_key=True)
     refresh_token: str
     attempt_count: int = 0
-    next_attempt_at: datetime = Field(default_factory=get_current_time, sa_type=TIMESTAMP)
+    next_attempt_at: datetime = Field(default_factory=get_current_time)

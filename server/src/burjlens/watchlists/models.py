@@ -4,11 +4,9 @@ from uuid import UUID
 from sqlalchemy import Index, text
 from sqlmodel import Field, SQLModel
 
-from burjlens.accounts.models import TIMESTAMP
-
 
 class WatchlistItem(SQLModel, table=True):
-    """One save. A removed item stays as a tombstone without building or date, so that its id is never accepted again."""
+    """One save. A removed item stays as a tombstone without building or date, so its id is not accepted again."""
 
     __tablename__ = "watchlist_item"
     __table_args__ = (
@@ -18,4 +16,4 @@ class WatchlistItem(SQLModel, table=True):
     account_id: UUID = Field(foreign_key="account.id", ondelete="CASCADE", primary_key=True)
     id: UUID = Field(primary_key=True)
     building_id: str | None
-    added_at: datetime | None = Field(sa_type=TIMESTAMP)
+    added_at: datetime | None

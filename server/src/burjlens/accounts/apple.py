@@ -1,0 +1,114 @@
+import hashlib
+import logging
+from datetime import UTC, datetime, timedelta
+from typing import Annotated, Protocol
+
+import httpx
+import jwt
+from fastapi import Depends, Request
+from pydantic import SecretStr
+from sqlalchemy.dialects.postgresql import insert
+from sqlmodel import Session, col
+
+from burjlens.accounts.config import APP_BUNDLE_ID, AppleSettings
+from burjlens.accounts.identity_tokens import (
+    CLOCK_SKEW,
+    PROVIDER_TIMEOUT_SECONDS,
+    IdentityTokenDecoder,
+    InvalidIdentityError,
+    ProviderUnavailableError,
+    VerifiedIdentity,
+    get_verified_email,
+)
+from burjlens.accounts.models import Provider, UsedNonce, get_current_time
+from burjlens.accounts.schemas import AppleCredentials
+from burjlens.errors import ApiError
+
+logger = logging.getLogger(__name__)
+
+ISSUER = "https://appleid.apple.com"
+CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
+
+
+class AppleVerifier(Protocol):
+    def verify_credentials(self, session: Session, credentials: AppleCredentials) -> VerifiedIdentity: ...
+
+
+def consume_nonce(session: Session, nonce_hash: str, expires_at: datetime) -> None:
+    statement = insert(UsedNonce).values(nonce_hash=nonce_hash, expires_at=expires_at).on_conflict_do_nothing()
+    if session.exec(statement.returning(col(UsedNonce.nonce_hash))).first() is None:
+        raise InvalidIdentityError("nonce already used")
+
+
+class AppleClient:
+    def __init__(self, settings: AppleSettings, private_key: SecretStr) -> None:
+        self._settings = settings
+        self._private_key = private_key
+        self._decoder = IdentityTokenDecoder(f"{settings.apple_sign_in_url}/auth/keys", [ISSUER], [APP_BUNDLE_ID])
+        # An unusable key fails at startup instead of at the first sign-in.
+        self._create_client_secret()
+
+    def verify_credentials(self, session: Session, credentials: AppleCredentials) -> VerifiedIdentity:
+        """The nonce is spent when the caller commits `session`."""
+        claims = self._decoder.decode_token(credentials.identity_token)
+        if credentials.nonce is None or claims.get("nonce") != hashlib.sha256(credentials.nonce.encode()).hexdigest():
+            raise InvalidIdentityError("nonce absent or different")
+        # The exchange comes first, so that no database connection is held while Apple responds.
+        refresh_token = self._exchange_authorization_code(credentials.authorization_code)
+        consume_nonce(session, claims["nonce"], datetime.fromtimestamp(claims["exp"], UTC) + CLOCK_SKEW)
+        return VerifiedIdentity(Provider.APPLE, claims["sub"], get_verified_email(claims), refresh_token)
+
+    def revoke_refresh_token(self, refresh_token: str) -> None:
+        self._post_form("/auth/revoke", token=refresh_token, token_type_hint="refresh_token")
+
+    def _exchange_authorization_code(self, code: str) -> str:
+        response = self._post_form("/auth/token", code=code, grant_type="authorization_code")
+        return str(response.json()["refresh_token"])
+
+    def _post_form(self, path: str, **fields: str) -> httpx.Response:
+        form = {"client_id": APP_BUNDLE_ID, "client_secret": self._create_client_secret(), **fields}
+        try:
+            response = httpx.post(self._settings.apple_sign_in_url + path, data=form, timeout=PROVIDER_TIMEOUT_SECONDS)
+            if response.status_code == httpx.codes.BAD_REQUEST and "invalid_grant" in response.text:
+                raise InvalidIdentityError("Apple reported invalid_grant")
+            return response.raise_for_status()
+        except httpx.HTTPError as error:
+            logger.error("Apple's %s failed: %s", path, error)
+            raise ProviderUnavailableError from None
+
+    def _create_client_secret(self) -> str:
+        now = get_current_time()
+        return jwt.encode(
+            {
+                "iss": self._settings.apple_team_id,
+                "sub": APP_BUNDLE_ID,
+                "aud": ISSUER,
+                "iat": now,
+                "exp": now + CLIENT_SECRET_LIFETIME,
+            },
+            self._private_key.get_secret_value(),
+            "ES256",
+            {"kid": self._settings.apple_sign_in_key_id},
+        )
+
+
+def create_apple_client(settings: AppleSettings) -> AppleClient | None:
+    private_key = settings.apple_sign_in_private_key
+    return AppleClient(settings, private_key) if private_key else None
+
+
+async def get_apple_client(request: Request) -> AppleClient | None:
+    client: AppleClient | None = request.app.state.apple_sign_in_client
+    return client
+
+
+OptionalAppleClient = Annotated[AppleClient | None, Depends(get_apple_client)]
+
+
+async def get_apple_verifier(client: OptionalAppleClient) -> AppleVerifier:
+    if client is None:
+        raise ApiError(404, "provider_not_configured", "Apple sign-in is disabled: APPLE_SIGN_IN_KEY_ID is not set")
+    return client
+
+
+ConfiguredAppleVerifier = Annotated[AppleVerifier, Depends(get_apple_verifier)]
