@@ -1,0 +1,57 @@
+"""Links catalog areas and buildings to the registry's names."""
+
+from collections import defaultdict
+from collections.abc import Iterable, Mapping, Sequence
+
+from burjlens.pipeline.geography.areas import AreaIndex
+from burjlens.pipeline.geography.footprints import Footprint
+from burjlens.pipeline.linking.matcher import Match, match_area
+from burjlens.pipeline.linking.registry_names import RegistryEntry
+from burjlens.pipeline.links import AreaLink, BuildingLink
+from burjlens.snapshots.schemas import Emirate
+
+
+def link_areas(registry_areas: Iterable[tuple[Emirate, str]], area_index: AreaIndex) -> list[AreaLink]:
+    return [
+        AreaLink(area.id, emirate, registry_area)
+        for emirate, registry_area in registry_areas
+        if (area := area_index.find_by_name(emirate, registry_area))
+    ]
+
+
+def match_footprints(
+    footprints: Iterable[Footprint],
+    entries_by_area: Mapping[tuple[Emirate, str], Sequence[RegistryEntry]],
+    area_links: Iterable[AreaLink],
+) -> dict[Footprint, list[Match]]:
+    """Match each named footprint against the entries of its own area only."""
+    footprints_by_area_id = defaultdict(list)
+    for footprint in footprints:
+        if footprint.name:
+            footprints_by_area_id[footprint.area.id].append(footprint)
+    entries_by_area_id: dict[str, list[RegistryEntry]] = defaultdict(list)
+    for link in area_links:
+        entries_by_area_id[link.area_id] += entries_by_area[link.emirate, link.registry_area]
+
+    matches: dict[Footprint, list[Match]] = {}
+    for area_id, entries in entries_by_area_id.items():
+        matches |= match_area(footprints_by_area_id[area_id], entries)
+    return matches
+
+
+def create_building_links(
+    footprints: Iterable[Footprint], matches: Mapping[Footprint, Sequence[Match]]
+) -> list[BuildingLink]:
+    links = (
+        BuildingLink(
+            building_id=footprint.id,
+            emirate=match.entry.emirate,
+            registry_area=match.entry.area,
+            registry_building=None if match.is_project_only else match.entry.building,
+            registry_project=match.entry.project,
+            match_method=match.method.value,
+        )
+        for footprint in footprints
+        for match in matches.get(footprint, ())
+    )
+    return list(dict.fromkeys(links))
