@@ -10,7 +10,7 @@ from pydantic import BaseModel
 from shapely import LineString, Point, Polygon, contains_xy, prepare, union_all
 from shapely.geometry.base import BaseGeometry
 
-from dev.sample.districts import District, read_table
+from dev.sample.districts import District, read_models
 from dev.sample.geometry import (
     CHAMFERED,
     L_SHAPE,
@@ -84,7 +84,7 @@ class SampleBuilding:
 
 def generate_buildings(districts: list[District], building_count: int, random: Random) -> list[SampleBuilding]:
     """Returns `building_count` apartment buildings, and the few other structures that complete Downtown's skyline."""
-    buildings = [create_landmark(landmark, districts) for landmark in read_table("landmarks.csv", Landmark)]
+    buildings = [create_landmark(landmark, districts) for landmark in read_models("landmarks.csv", Landmark)]
     buildings += create_setbacks(next(building for building in buildings if building.name == "Burj Khalifa"))
     landmark_count = sum(building.building_tag == "apartments" for building in buildings)
     if building_count < landmark_count:

@@ -1,6 +1,5 @@
 """The districts of the sample: rotated rectangles at the positions of real districts, under their registry names."""
 
-import csv
 from functools import cached_property
 from pathlib import Path
 from typing import TypeVar
@@ -8,6 +7,7 @@ from typing import TypeVar
 from pydantic import BaseModel
 from shapely import Polygon
 
+from burjlens.pipeline.tables import read_table
 from burjlens.snapshots.schemas import Emirate
 from dev.sample.geometry import RECTANGLE, Position, create_outline, project_position
 
@@ -40,7 +40,7 @@ class District(BaseModel):
         return create_outline(RECTANGLE, self.centre, self.width_m, self.length_m, self.bearing_degrees)
 
 
-def read_table(file_name: str, row_type: type[Row]) -> list[Row]:
+def read_models(file_name: str, row_type: type[Row]) -> list[Row]:
     """Reads a CSV file of this package. An empty cell takes the field's default."""
-    with Path(__file__).with_name(file_name).open(encoding="utf-8", newline="") as file:
-        return [row_type(**{column: cell for column, cell in row.items() if cell}) for row in csv.DictReader(file)]
+    rows = read_table(Path(__file__).with_name(file_name))
+    return [row_type(**{column: cell for column, cell in row.items() if cell}) for row in rows]

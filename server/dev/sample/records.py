@@ -7,16 +7,15 @@ from random import Random
 
 import numpy as np
 
+from burjlens.pipeline.estimation.rounding import SQFT_PER_SQM
 from dev.sample.buildings import SampleBuilding
 
 START_DATE = date(2022, 1, 1)
 END_DATE = date(2026, 12, 31)
 DAY_COUNT = (END_DATE - START_DATE).days + 1
-SQFT_PER_SQM = 10.7639
 
-RENT_SHARE = 0.62
-RENEWAL_SHARE = 0.15
-RENEWAL_DISCOUNT = 0.88
+
+RENT_SHARE = 0.6
 
 # Indexed by bedroom count. Small units cost and yield more per square foot.
 UNIT_SIZES_SQM = [42, 76, 120, 175]
@@ -39,7 +38,6 @@ RENT_INDEX = interpolate_daily_index([0.6, 0.72, 0.86, 0.97, 1.02, 1.0])
 class SampleRecord:
     building: SampleBuilding
     is_rent: bool
-    is_renewal: bool
     date: date
     bedroom_count: int
     size_sqm: float
@@ -62,16 +60,13 @@ def generate_records(building: SampleBuilding, random: Random) -> Iterator[Sampl
         size_sqm = round(UNIT_SIZES_SQM[bedroom_count] * size_factor * random.uniform(0.92, 1.08), 2)
         value_aed = size_sqm * price_per_sqm_aed * UNIT_PRICE_FACTORS[bedroom_count] * random.lognormvariate(0, 0.07)
         is_rent = random.random() < RENT_SHARE
-        is_renewal = is_rent and random.random() < RENEWAL_SHARE
         if is_rent:
             amount_aed = value_aed * rental_yield * UNIT_YIELD_FACTORS[bedroom_count] * RENT_INDEX[day_index]
-            amount_aed *= RENEWAL_DISCOUNT if is_renewal else 1
         else:
             amount_aed = value_aed * PRICE_INDEX[day_index]
         yield SampleRecord(
             building=building,
             is_rent=is_rent,
-            is_renewal=is_renewal,
             date=START_DATE + timedelta(days=day_index),
             bedroom_count=bedroom_count,
             size_sqm=size_sqm,

@@ -7,11 +7,11 @@ from shapely import LineString, Point, STRtree
 
 from burjlens.snapshots.schemas import Emirate
 from dev.sample.buildings import generate_buildings
-from dev.sample.districts import District, read_table
+from dev.sample.districts import District, read_models
 from dev.sample.geometry import offset_position, project_position
 from dev.sample.names import generate_project_names
 
-DISTRICTS = read_table("districts.csv", District)
+DISTRICTS = read_models("districts.csv", District)
 DEMO_POSITION = project_position(25.1960, 55.2745)
 
 
