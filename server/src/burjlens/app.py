@@ -5,6 +5,7 @@ from fastapi import FastAPI
 
 from burjlens import health
 from burjlens.accounts import endpoints as accounts
+from burjlens.body_limit import BodyLimitMiddleware
 from burjlens.config import Settings
 from burjlens.database import open_engine
 from burjlens.entitlements import endpoints as entitlements
@@ -34,6 +35,7 @@ def create_api() -> FastAPI:
         docs=None,
     )
     register_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
     for module in (snapshots, health, accounts, watchlists, entitlements, events, registry_uploads, pages):
         app.include_router(module.router)
     return app

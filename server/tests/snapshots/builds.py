@@ -2,6 +2,9 @@
 
 from datetime import date
 
+from sqlmodel import Session, select
+
+from burjlens.snapshots.models import PublishedSnapshot
 from burjlens.snapshots.schemas import (
     Area,
     Building,
@@ -85,3 +88,8 @@ def write_build(
     (directory / "snapshot.json").write_text(snapshot.model_dump_json())
     (directory / "history.json").write_text(history.model_dump_json())
     return directory
+
+
+def get_published_id(engine):
+    with Session(engine) as session:
+        return session.exec(select(PublishedSnapshot.id)).one_or_none()

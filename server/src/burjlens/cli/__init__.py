@@ -34,6 +34,15 @@ def serve_api(
     run_server("burjlens.app:create_app", host=host, port=port, worker_count=workers)
 
 
+@app.command("worker")
+@report_errors()
+def run_worker() -> None:
+    """Download, build and publish once a day, and retry queued work every minute."""
+    from burjlens.cli.worker import run_scheduler
+
+    run_scheduler()
+
+
 @app.command("migrate")
 @report_errors()
 def migrate_database() -> None:

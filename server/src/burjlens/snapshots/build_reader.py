@@ -5,6 +5,7 @@ from typing import TypeVar
 
 from pydantic import BaseModel, ValidationError
 
+from burjlens.errors import describe_validation_error
 from burjlens.pipeline.errors import PipelineError
 from burjlens.snapshots.build_files import HISTORY_FILE_NAME, OUTLINES_DIRECTORY_NAME, SNAPSHOT_FILE_NAME
 from burjlens.snapshots.outline_store import OUTLINE_VERSION_PATTERN
@@ -48,6 +49,4 @@ def _parse_file(model: type[ModelT], path: Path, content: bytes) -> ModelT:
     try:
         return model.model_validate_json(content)
     except ValidationError as error:
-        cause = error.errors()[0]
-        location = ".".join(map(str, cause["loc"])) or "content"
-        raise InvalidBuildError(f"{path}: {location}: {cause['msg']}") from error
+        raise InvalidBuildError(f"{path}: {describe_validation_error(error)}") from error
