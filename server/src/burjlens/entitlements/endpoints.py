@@ -1,3 +1,72 @@
-from fastapi import APIRouter
+from fastapi import APIRouter, BackgroundTasks, Request
 
-router = APIRouter(tags=["entitlements"])
+from burjlens.accounts.dependencies import BearerCredentials, CurrentAccount
+from burjlens.accounts.rate_limits import enforce_rate_limit
+from burjlens.database import DatabaseSession
+from burjlens.entitlements import play_service, service
+from burjlens.entitlements.dependencies import AppStore, PlayStore, manage_store_clients
+from burjlens.entitlements.play_store import InvalidPushTokenError
+from burjlens.entitlements.schemas import (
+    AppleNotificationRequest,
+    ApplePurchaseRequest,
+    EntitlementResponse,
+    GoogleNotificationRequest,
+    GooglePurchaseRequest,
+)
+
+# Each submission spends the Play Developer API quota that all accounts share.
+MAX_HOURLY_GOOGLE_SUBMISSIONS = 60
+
+router = APIRouter(tags=["entitlements"], lifespan=manage_store_clients)
+
+
+@router.get("/entitlement")
+def get_entitlement(account: CurrentAccount, session: DatabaseSession) -> EntitlementResponse:
+    return service.get_entitlement(session, account.id)
+
+
+@router.post("/purchases/apple")
+def submit_apple_purchase(
+    body: ApplePurchaseRequest, account: CurrentAccount, app_store: AppStore, session: DatabaseSession
+) -> EntitlementResponse:
+    """Verifies a signed transaction, and moves its subscription to the caller's account."""
+    state = service.require_known_product(app_store.verify_transaction(body.signed_transaction))
+    service.record_purchase(session, state, account.id)
+    session.commit()
+    return service.get_entitlement(session, account.id)
+
+
+@router.post("/purchases/google")
+def submit_google_purchase(
+    body: GooglePurchaseRequest,
+    account: CurrentAccount,
+    play_store: PlayStore,
+    session: DatabaseSession,
+    request: Request,
+    background_tasks: BackgroundTasks,
+) -> EntitlementResponse:
+    """Verifies a purchase token with Google Play, and moves its subscription to the caller's account."""
+    enforce_rate_limit(session, f"google_purchase:{account.id}", MAX_HOURLY_GOOGLE_SUBMISSIONS)
+    purchase = play_service.sync_purchase(session, play_store, body.purchase_token, account.id)
+    if purchase.needs_acknowledgement:
+        background_tasks.add_task(play_service.acknowledge_purchase, request.app.state.engine, play_store, purchase.id)
+    return service.get_entitlement(session, account.id)
+
+
+@router.post("/notifications/apple", status_code=204)
+def receive_apple_notification(body: AppleNotificationRequest, app_store: AppStore, session: DatabaseSession) -> None:
+    """App Store Server Notifications, version 2. The payload's signature authenticates the call."""
+    if state := app_store.verify_notification(body.signed_payload):
+        service.record_purchase(session, state)
+        session.commit()
+
+
+@router.post("/notifications/google", status_code=204)
+def receive_google_notification(
+    body: GoogleNotificationRequest, credentials: BearerCredentials, play_store: PlayStore, session: DatabaseSession
+) -> None:
+    """Real-time developer notifications. The bearer token is the OIDC token of a Pub/Sub push subscription."""
+    if credentials is None:
+        raise InvalidPushTokenError
+    if notification := play_store.verify_notification(credentials.credentials, body.message.data):
+        play_service.apply_notification(session, play_store, notification)
