@@ -12,8 +12,7 @@ class ColumnType(StrEnum):
     SIZE = "cast_size"
     FRACTION = "cast_fraction"
     COUNT = "cast_count"
-    # Returns text, because the order of day and month is a property of the whole file (see dates.py).
-    DATE = "cast_date_text"
+    DATE = "cast_date"  # Defined in dates.py.
 
 
 # One separator before three digits ("1,500", "1.500") is a thousands separator or a decimal mark. The quantity decides,
@@ -26,7 +25,7 @@ CREATE MACRO cast_text(cell, column_name) AS nullif(trim(cell), '');
 
 CREATE MACRO cast_label(cell, column_name) AS nullif(lower(trim(cell)), '');
 
-CREATE MACRO cast_date_text(cell, column_name) AS nullif(trim(cell), '');
+CREATE MACRO to_ascii_digits(cell) AS translate(cell, '٠١٢٣٤٥٦٧٨٩٫٬', '0123456789.,');
 
 CREATE MACRO parse_digits(digits, is_grouped) AS CASE
     WHEN regexp_full_match(digits, '-?[1-9]\d{0,2}[.,]\d{3}') AND is_grouped
@@ -42,7 +41,7 @@ CREATE MACRO cast_number(cell, column_name, is_grouped) AS CASE
     WHEN regexp_full_match(cell, '\d+(\.\d\d?)?') THEN cell::DOUBLE
     WHEN trim(cell) = '' THEN NULL
     ELSE coalesce(
-        parse_digits(regexp_replace(cell, '(?i)AED|[\s\pZ''’+]', '', 'g'), is_grouped),
+        parse_digits(regexp_replace(to_ascii_digits(cell), '(?i)AED|[\s\pZ''’+]', '', 'g'), is_grouped),
         raise_invalid_value(column_name, cell, 'a number')
     )
 END;

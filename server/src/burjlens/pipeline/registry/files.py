@@ -1,5 +1,6 @@
 """Finds a file's format by its header, and opens the rows below it in DuckDB."""
 
+import csv
 import glob
 import gzip
 import io
@@ -11,19 +12,23 @@ from pathlib import Path
 from duckdb import DuckDBPyConnection
 
 from burjlens.pipeline.registry.errors import RegistryFormatError
-from burjlens.pipeline.registry.formats import FORMATS, RegistryFormat
+from burjlens.pipeline.registry.formats import FORMATS
+from burjlens.pipeline.registry.formats.base import RegistryFormat
 
 GZIP_MAGIC_NUMBER = b"\x1f\x8b"
 HEADER_SEARCH_CHARACTERS = 64 * 1024
-NULL_SPELLINGS = ["", "null", "NULL", "NA", "N/A", "n/a", "#N/A", "-"]
+DELIMITERS = ",;\t|"
+NULL_SPELLINGS = ["", "null", "NULL", "NA", "N/A", "n/a", "-"]
 
 
 @dataclass(frozen=True)
 class RegistryFile:
     path: Path
-    format: RegistryFormat
     is_gzip: bool
-    header_line_index: int
+    format: RegistryFormat
+    header_line_number: int
+    delimiter: str
+    column_names: list[str]
 
 
 def inspect_file(path: Path) -> RegistryFile:
@@ -31,14 +36,13 @@ def inspect_file(path: Path) -> RegistryFile:
         is_gzip = stream.read(len(GZIP_MAGIC_NUMBER)) == GZIP_MAGIC_NUMBER
     if is_gzip:
         verify_gzip(path)
+    file = find_header(path, is_gzip)
 
-    for line_index, line in enumerate(read_first_lines(path, is_gzip)):
-        column_names = {normalize_column_name(cell) for cell in re.split(r"[,;|\t]", line)}
-        for registry_format in FORMATS:
-            if registry_format.signature_columns <= column_names:
-                return RegistryFile(path, registry_format, is_gzip, line_index)
-    signatures = "; ".join(" and ".join(sorted(registry_format.signature_columns)) for registry_format in FORMATS)
-    raise RegistryFormatError(path, f"unrecognized format; expected a CSV header with one of: {signatures}")
+    if missing_columns := file.format.required_columns.keys() - file.column_names:
+        raise RegistryFormatError(path, f"missing required columns {sorted(missing_columns)} ({file.format.name})")
+    if repeated_columns := [name for name in file.format.columns if file.column_names.count(name) > 1]:
+        raise RegistryFormatError(path, f"the header repeats the columns {repeated_columns}")
+    return file
 
 
 def verify_gzip(path: Path) -> None:
@@ -50,9 +54,21 @@ def verify_gzip(path: Path) -> None:
         raise RegistryFormatError(path, f"truncated or corrupt gzip file ({error})") from error
 
 
+def find_header(path: Path, is_gzip: bool) -> RegistryFile:
+    for line_number, line in enumerate(read_first_lines(path, is_gzip), start=1):
+        for delimiter in DELIMITERS:
+            column_names = [normalize_column_name(cell) for cell in next(csv.reader([line], delimiter=delimiter))]
+            for registry_format in FORMATS:
+                if registry_format.signature_columns.issubset(column_names):
+                    return RegistryFile(path, is_gzip, registry_format, line_number, delimiter, column_names)
+
+    signatures = "; ".join(" + ".join(sorted(registry_format.signature_columns)) for registry_format in FORMATS)
+    raise RegistryFormatError(path, f"unrecognized format; expected a UTF-8 CSV header with one of: {signatures}")
+
+
 def read_first_lines(path: Path, is_gzip: bool) -> list[str]:
     try:
-        with gzip.open(path, "rt", encoding="utf-8") if is_gzip else path.open(encoding="utf-8") as stream:
+        with gzip.open(path, "rt", encoding="utf-8-sig") if is_gzip else path.open(encoding="utf-8-sig") as stream:
             return stream.read(HEADER_SEARCH_CHARACTERS).split("\n")
     except UnicodeDecodeError as error:
         raise RegistryFormatError(path, 'not UTF-8 text; save the file as "CSV UTF-8"') from error
@@ -65,22 +81,22 @@ def normalize_column_name(name: str) -> str:
 
 def create_cells_view(connection: DuckDBPyConnection, file: RegistryFile) -> None:
     """Defines the view `cells`: the format's columns as text, without empty rows. An absent optional column is NULL."""
-    relation = connection.read_csv(
+    rows = connection.read_csv(
         glob.escape(str(file.path)),
         compression="gzip" if file.is_gzip else "none",
-        skiprows=file.header_line_index,
-        header=True,
-        all_varchar=True,
+        # DuckDB's detection reads a file with one short row as a single column, which hides the line at fault.
+        auto_detect=False,
+        skiprows=file.header_line_number,
+        header=False,
+        delimiter=file.delimiter,
         quotechar='"',
         escapechar='"',
+        columns={f"cell_{index}": "VARCHAR" for index in range(len(file.column_names))},
         na_values=NULL_SPELLINGS,
-        sample_size=100,
         hive_partitioning=False,
     )
-    positions = {normalize_column_name(name): f"#{index}" for index, name in enumerate(relation.columns, start=1)}
-    if missing_columns := file.format.required_columns.keys() - positions.keys():
-        raise RegistryFormatError(file.path, f"missing required columns {sorted(missing_columns)}")
-
-    column_names = [*file.format.required_columns, *file.format.optional_columns]
-    cells = relation.project(", ".join(f"{positions.get(name, 'NULL::VARCHAR')} AS {name}" for name in column_names))
-    cells.filter(f"coalesce({', '.join(column_names)}) IS NOT NULL").create_view("cells")
+    cell_names = dict(zip(file.column_names, rows.columns, strict=True))
+    cells = rows.project(
+        ", ".join(f"{cell_names.get(name, 'NULL::VARCHAR')} AS {name}" for name in file.format.columns)
+    )
+    cells.filter(" OR ".join(f"trim({name}) <> ''" for name in file.format.columns)).create_view("cells")

@@ -4,65 +4,86 @@ from pathlib import Path
 from tempfile import TemporaryDirectory
 
 import duckdb
+from duckdb import DuckDBPyConnection
 
+from burjlens.pipeline.errors import PipelineError
 from burjlens.pipeline.records import CREATE_RECORDS_TABLE, FileReport, Registry
+from burjlens.pipeline.registry import bedrooms, bulk_deals, deduplication, names, plausibility, staging, summaries
+from burjlens.pipeline.registry.errors import RegistryFormatError
 from burjlens.pipeline.registry.files import inspect_file
-from burjlens.pipeline.registry.staging import create_staging_table, stage_file
-from burjlens.snapshots.schemas import Source, SourceKind
+
+# DuckDB spills to the temporary directory above this limit.
+MEMORY_LIMIT = "1200MB"
 
 
 @contextmanager
 def read_registry(registry_directory: Path) -> Iterator[Registry]:
-    paths = [p for p in sorted(registry_directory.rglob("[!.]*")) if p.is_file()]
-    with read_files(paths) as registry:
-        yield registry
+    """Reads every file in `registry_directory` and its subdirectories, except those whose name starts with a dot."""
+    paths = list_registry_files(registry_directory)
+    if not paths:
+        raise PipelineError(f"{registry_directory}: no registry files")
+    with open_database() as connection:
+        file_reports = load_records(connection, paths, registry_directory)
+        yield Registry(connection, summaries.get_sources(connection), file_reports)
 
 
 def validate_registry_file(path: Path) -> FileReport:
-    with read_files([path]) as registry:
-        return registry.file_reports[0]
+    """Reads one file as a build would. A file without a usable record is an error."""
+    with open_database() as connection:
+        [report] = load_records(connection, [path], path.parent)
+    if report.accepted_count == 0:
+        counts = ", ".join(f"{reason}: {count}" for reason, count in report.exclusion_counts.items())
+        raise RegistryFormatError(path, f"no usable records; every row is excluded ({counts})")
+    return report
+
+
+def list_registry_files(registry_directory: Path) -> list[Path]:
+    return [
+        path
+        for path in sorted(registry_directory.rglob("*"))
+        if path.is_file() and not any(part.startswith(".") for part in path.relative_to(registry_directory).parts)
+    ]
 
 
 @contextmanager
-def read_files(paths: list[Path]) -> Iterator[Registry]:
+def open_database() -> Iterator[DuckDBPyConnection]:
     with (
-        TemporaryDirectory() as spill_directory,
-        duckdb.connect(config={"temp_directory": spill_directory}) as connection,
+        TemporaryDirectory(prefix="burjlens-registry-") as spill_directory,
+        duckdb.connect(config={"memory_limit": MEMORY_LIMIT, "temp_directory": spill_directory}) as connection,
     ):
-        create_staging_table(connection)
-        files = [inspect_file(path) for path in paths]
-        for index, file in enumerate(files):
-            stage_file(connection, file, index)
-        connection.execute(CREATE_RECORDS_TABLE)
-        connection.execute("""
-            UPDATE staged_rows SET exclusion = CASE WHEN area IS NULL THEN 'missing_area'
-                WHEN coalesce(amount_aed, 0) < if(record_type = 'sale', 50000, 5000) THEN 'invalid_amount'
-                WHEN try_cast(date AS DATE) IS NULL OR try_cast(date AS DATE) > current_date THEN 'invalid_date' END
-            WHERE exclusion IS NULL;
-            INSERT INTO records SELECT emirate, record_type, date, area, project, building, building_ar, bedroom_count,
-                CASE WHEN size_sqm BETWEEN 15 AND 2500 THEN size_sqm END, amount_aed, coalesce(is_off_plan, false),
-                coalesce(is_renewal, false), coalesce(is_average, false), record_count, source
-            FROM staged_rows WHERE exclusion IS NULL
-        """)
-        reports = []
-        for index, file in enumerate(files):
-            counts = dict(
-                connection.execute(
-                    "SELECT exclusion, count(*) FROM staged_rows WHERE file_index = ? GROUP BY 1 ORDER BY 1", [index]
-                ).fetchall()
-            )
-            row_count = sum(counts.values())
-            reports.append(FileReport(file.path.name, file.format.name, row_count, counts.pop(None, 0), counts))
-        sources = [
-            Source(
-                name=name,
-                kind=SourceKind.SALES if record_type == "sale" else SourceKind.RENTS,
-                emirate=emirate,
-                as_of=as_of,
-                record_count=count,
-            )
-            for name, record_type, emirate, as_of, count in connection.execute(
-                "SELECT source, record_type, emirate, max(date), count(*) FROM records GROUP BY ALL ORDER BY ALL"
-            ).fetchall()
-        ]
-        yield Registry(connection, sources, reports)
+        yield connection
+
+
+def load_records(connection: DuckDBPyConnection, paths: list[Path], base_directory: Path) -> list[FileReport]:
+    files = [inspect_file(path) for path in paths]
+    staging.create_staging_tables(connection)
+    for file_index, file in enumerate(files):
+        staging.stage_file(connection, file, file_index)
+
+    clean_staged_rows(connection)
+
+    connection.execute(CREATE_RECORDS_TABLE)
+    connection.execute("""
+        INSERT INTO records BY NAME
+        SELECT * EXCLUDE (row_index, file_index, format_rank, record_id, export_date, exclusion) FROM accepted_rows
+    """)
+    file_reports = [
+        summaries.get_file_report(connection, index, file.path.relative_to(base_directory).as_posix(), file.format.name)
+        for index, file in enumerate(files)
+    ]
+    staging.drop_staging_tables(connection)
+    return file_reports
+
+
+def clean_staged_rows(connection: DuckDBPyConnection) -> None:
+    plausibility.exclude_impossible_rows(connection)
+    plausibility.clear_implausible_sizes(connection)
+    names.replace_market_area_names(connection)
+    names.unify_spellings(connection, "area")
+    names.unify_spellings(connection, "project")
+    deduplication.exclude_overlapping_formats(connection)
+    deduplication.exclude_duplicate_ids(connection)
+    deduplication.exclude_duplicates_without_ids(connection)
+    # After de-duplication, so that a file imported twice does not look like a deal for two units.
+    bulk_deals.exclude_bulk_deals(connection)
+    bedrooms.infer_rent_bedroom_counts(connection)
