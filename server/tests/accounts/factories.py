@@ -1,3 +1,5 @@
+from sqlmodel import update
+
 from burjlens.accounts.models import Account, Provider
 from burjlens.accounts.sessions import create_session_token
 
@@ -14,3 +16,13 @@ def create_bearer_headers(session, settings, account=None):
     token = create_session_token(session, (account or create_account(session)).id, settings.session_secret)
     session.commit()
     return {"Authorization": f"Bearer {token}"}
+
+
+def get_error(response):
+    return response.status_code, response.json()["code"]
+
+
+def set_column(session, table, **values):
+    """Updates every row of `table`."""
+    session.exec(update(table).values(**values))
+    session.commit()

@@ -43,7 +43,7 @@ def consume_nonce(session: Session, nonce_hash: str, expires_at: datetime) -> No
 class AppleClient:
     def __init__(self, settings: AppleSettings, private_key: SecretStr) -> None:
         self._settings = settings
-        self._private_key = private_key
+        self._private_key = jwt.Key.load(private_key.get_secret_value(), "ES256")
         self._decoder = IdentityTokenDecoder(f"{settings.apple_sign_in_url}/auth/keys", [ISSUER], [APP_BUNDLE_ID])
         # An unusable key fails at startup instead of at the first sign-in.
         self._create_client_secret()
@@ -86,7 +86,7 @@ class AppleClient:
                 "iat": now,
                 "exp": now + CLIENT_SECRET_LIFETIME,
             },
-            self._private_key.get_secret_value(),
+            self._private_key,
             "ES256",
             {"kid": self._settings.apple_sign_in_key_id},
         )

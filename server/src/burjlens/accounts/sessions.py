@@ -28,16 +28,20 @@ class InvalidSessionError(ApiError):
         )
 
 
+def load_signing_key(secret: SecretStr) -> jwt.Key:
+    return jwt.Key.load(secret.get_secret_value(), ALGORITHM)
+
+
 def create_session_token(session: Session, account_id: UUID, secret: SecretStr) -> str:
     row = AccountSession(account_id=account_id, expires_at=get_current_time() + SESSION_LIFETIME)
     session.add(row)
     payload = {"sub": str(account_id), "jti": str(row.id), "exp": row.expires_at}
-    return jwt.encode(payload, secret.get_secret_value(), ALGORITHM)
+    return jwt.encode(payload, load_signing_key(secret), ALGORITHM)
 
 
 def decode_session_token(token: str, secret: SecretStr) -> SessionClaims:
     try:
-        payload = jwt.decode(token, secret.get_secret_value(), [ALGORITHM], options={"require": ["sub", "jti", "exp"]})
+        payload = jwt.decode(token, load_signing_key(secret), [ALGORITHM], options={"require": ["sub", "jti", "exp"]})
     except jwt.InvalidTokenError:
         raise InvalidSessionError from None
     return SessionClaims(account_id=payload["sub"], session_id=payload["jti"], expiry_timestamp=payload["exp"])

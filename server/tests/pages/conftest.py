@@ -1,0 +1,1 @@
+from tests.accounts.mailbox import mailbox  # noqa: F401
