@@ -20,7 +20,7 @@
   <li>A <strong>listings portal</strong> sees your visit when you open its link.</li>
 </ul>
 <h2>How long we keep it</h2>
-<p>Account data stays until you delete the account, in the app under Profile or <a href="/delete-account?lang=en">on this site</a>. The account, its watchlist and its purchase records are deleted at once. Apple’s token is deleted as soon as Apple confirms that it is revoked. A sign-in code lasts 10 minutes, and a session 90 days.</p>
+<p>Account data stays until you delete the account, in the app under Profile or <a href="/delete-account?lang=en">on this site</a>. The account and its watchlist are deleted at once. The store’s transaction identifier and the subscription’s status stay, with no link to you, so that refunds and restored purchases still work. Apple’s token is deleted as soon as Apple confirms that it is revoked. A sign-in code lasts 10 minutes, and a session 90 days.</p>
 <h2>Your rights</h2>
 <p>You can ask for a copy of your data, or to have it corrected or deleted. You can withdraw camera and location access in your phone’s settings, and keep using the map and search.</p>
 {% include "en/contact.html" %}
