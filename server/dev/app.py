@@ -2,23 +2,13 @@ from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
 from burjlens.app import create_app
-from burjlens.config import Settings
 from dev.defaults import DevSettings
 from dev.identity import install_identity_stand_ins
 from dev.stores import install_store_stand_ins
 
 
 def create_dev_app() -> FastAPI:
-    dev_settings = DevSettings()
-    app = create_app(
-        Settings(
-            database_url=dev_settings.database_url,
-            data_directory=dev_settings.volume_directory,
-            session_secret=dev_settings.session_secret,
-            smtp_url=dev_settings.smtp_url,
-            mail_from=dev_settings.mail_from,
-        )
-    )
+    app = create_app(DevSettings().create_api_settings())
     # Only the browser preview needs CORS.
     app.add_middleware(
         CORSMiddleware,

@@ -4,7 +4,7 @@ from pathlib import Path
 
 from pydantic import AnyUrl, Field
 
-from burjlens.config import EnvironmentSettings
+from burjlens.config import EnvironmentSettings, Settings
 
 # Without a host, libpq uses the local socket and the current user.
 DEFAULT_DATABASE_URL = "postgresql:///burjlens_dev"
@@ -23,3 +23,12 @@ class DevSettings(EnvironmentSettings):
     def volume_directory(self) -> Path:
         """Takes the role that DATA_DIRECTORY has in production: published outlines and uploads."""
         return self.dev_directory / "volume"
+
+    def create_api_settings(self) -> Settings:
+        return Settings(
+            database_url=self.database_url,
+            data_directory=self.volume_directory,
+            session_secret=self.session_secret,
+            smtp_url=self.smtp_url,
+            mail_from=self.mail_from,
+        )

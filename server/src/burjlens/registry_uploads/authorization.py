@@ -20,7 +20,7 @@ async def require_operator(
 ) -> None:
     settings: OperatorSettings = request.app.state.operator_settings
     if settings.operator_token is None:
-        raise ApiError(404, "uploads_disabled", "Uploads are disabled, because OPERATOR_TOKEN is not set")
+        raise ApiError(404, "not_configured", "Uploads are disabled, because OPERATOR_TOKEN is not set")
     expected_token = settings.operator_token.get_secret_value()
     if credentials is None or not secrets.compare_digest(credentials.credentials.encode(), expected_token.encode()):
         raise ApiError(

@@ -3,7 +3,7 @@ import hashlib
 from datetime import UTC, datetime
 from pathlib import Path
 
-import brotli
+import brotli  # type: ignore[import-untyped]
 from sqlalchemy import Engine, text
 from sqlmodel import Session, delete, select
 
@@ -15,7 +15,8 @@ from burjlens.snapshots.history import replace_history
 from burjlens.snapshots.models import PublishedSnapshot
 from burjlens.snapshots.outline_store import OutlineStore
 
-BROTLI_QUALITY = 9
+# Quality 11 takes three times as long for a body that is 5% smaller.
+BROTLI_QUALITY = 10
 
 
 class BuildRejectedError(PipelineError):

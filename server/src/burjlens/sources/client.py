@@ -1,8 +1,6 @@
 """HTTP requests with retries, and downloads that are checked for completeness."""
 
-import gzip
 import time
-import zlib
 from collections.abc import Callable
 from dataclasses import dataclass
 from http import HTTPStatus
@@ -15,9 +13,7 @@ from tenacity import RetryCallState, Retrying, retry_if_exception, stop_after_at
 from burjlens.pipeline.errors import PipelineError
 from burjlens.sources.settings import SourceSettings
 
-GZIP_MAGIC = b"\x1f\x8b"
 PROGRESS_INTERVAL_SECONDS = 10
-READ_SIZE_BYTES = 1024 * 1024
 # An expired download URL gives 403.
 TRANSIENT_CLIENT_STATUSES = {HTTPStatus.FORBIDDEN, HTTPStatus.REQUEST_TIMEOUT, HTTPStatus.TOO_MANY_REQUESTS}
 
@@ -55,18 +51,21 @@ class SourceClient:
         except (httpx.HTTPError, InvalidResponseError) as error:
             raise DownloadError(f"{label}: {_describe_failure(error)}") from error
 
-    def download_file(self, resolve_url: Callable[[], str], path: Path, min_size_bytes: int = 1) -> None:
-        """`resolve_url` runs before each attempt, because signed URLs expire.
-
-        A gzip file is verified by its checksum, and any other file by `min_size_bytes`.
-        """
+    def download_file(
+        self,
+        resolve_url: Callable[[], str],
+        path: Path,
+        validate_file: Callable[[Path], object] | None = None,
+    ) -> None:
+        """Retries until the file is complete and valid. `resolve_url` runs each time, because signed URLs expire."""
 
         def download_once() -> None:
             self._write_response(resolve_url(), path)
-            if _is_gzip_file(path):
-                _verify_gzip_file(path)
-            elif (size_bytes := path.stat().st_size) < min_size_bytes:
-                raise InvalidResponseError(f"received {size_bytes} bytes, expected at least {min_size_bytes}")
+            try:
+                if validate_file:
+                    validate_file(path)
+            except PipelineError as error:
+                raise InvalidResponseError(str(error).removeprefix(f"{path.name}: ")) from error
 
         self.report_progress(f"Downloading {path.name}")
         self.run_with_retries(path.name, download_once)
@@ -82,20 +81,6 @@ class SourceClient:
                     if time.monotonic() - reported_at >= PROGRESS_INTERVAL_SECONDS:
                         reported_at = time.monotonic()
                         self.report_progress(f"{path.name}: {file.tell() / 1e6:,.0f} MB received")
-
-
-def _is_gzip_file(path: Path) -> bool:
-    with path.open("rb") as file:
-        return file.read(len(GZIP_MAGIC)) == GZIP_MAGIC
-
-
-def _verify_gzip_file(path: Path) -> None:
-    try:
-        with gzip.open(path) as file:
-            while file.read(READ_SIZE_BYTES):
-                pass
-    except (EOFError, gzip.BadGzipFile, zlib.error) as error:
-        raise InvalidResponseError(f"damaged gzip data ({error})") from error
 
 
 def _is_transient(error: BaseException) -> bool:

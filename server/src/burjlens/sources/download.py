@@ -70,7 +70,6 @@ def _update_dubai_records(client: SourceClient, staging_area: StagingArea, datas
     with staging_area.create_directory() as staged_directory:
         for part_name, (key, file) in zip(part_names, files.items(), strict=True):
             download_export_file(client, dataset, key, file.file_size, staged_directory / part_name)
-            validate_registry_file(staged_directory / part_name)
         (staged_directory / MANIFEST_FILE_NAME).write_text(manifest)
         staging_area.replace_source(dataset.name, staged_directory)
 
@@ -78,8 +77,7 @@ def _update_dubai_records(client: SourceClient, staging_area: StagingArea, datas
 def _update_ajman_sales(client: SourceClient, staging_area: StagingArea) -> None:
     with staging_area.create_directory() as staged_directory:
         path = staged_directory / f"{AJMAN_SOURCE_NAME}.csv"
-        client.download_file(lambda: str(client.settings.ajman_sales_url), path)
-        validate_registry_file(path)
+        client.download_file(lambda: str(client.settings.ajman_sales_url), path, validate_registry_file)
         staging_area.replace_source(AJMAN_SOURCE_NAME, staged_directory)
 
 

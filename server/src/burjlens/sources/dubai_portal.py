@@ -5,17 +5,21 @@ A dataset lists cumulative exports. Each part of an export has a `file_folder` s
 """
 
 import re
+from collections.abc import Callable
 from dataclasses import dataclass
 from pathlib import Path
 
 from pydantic import AliasPath, BaseModel, Field, HttpUrl, ValidationError
 
 from burjlens.errors import describe_validation_error
+from burjlens.pipeline.geography.dubai_communities import read_communities
+from burjlens.pipeline.registry import validate_registry_file
+from burjlens.pipeline.registry.files import GZIP_MAGIC_NUMBER
 from burjlens.sources.client import DownloadError, InvalidResponseError, SourceClient
 
 PAGE_SIZE = 200
 MAX_PAGE_COUNT = 50
-PART_NUMBER_PATTERN = re.compile(r"_\d{4}$")
+PART_NUMBER_PATTERN = re.compile(r"_(\d{4})$")
 
 
 @dataclass(frozen=True)
@@ -23,11 +27,12 @@ class Dataset:
     id: int
     name: str
     file_extension: str
+    validate_file: Callable[[Path], object]
 
 
-SALES_DATASET = Dataset(470061, "dubai-sales", ".csv")
-RENTS_DATASET = Dataset(468586, "dubai-rents", ".csv")
-COMMUNITIES_DATASET = Dataset(461494, "dubai-communities", ".kml")
+SALES_DATASET = Dataset(470061, "dubai-sales", ".csv", validate_registry_file)
+RENTS_DATASET = Dataset(468586, "dubai-rents", ".csv", validate_registry_file)
+COMMUNITIES_DATASET = Dataset(461494, "dubai-communities", ".kml", read_communities)
 
 
 class ListedFile(BaseModel):
@@ -43,6 +48,11 @@ class ListedPart(BaseModel):
     @property
     def export_name(self) -> str:
         return PART_NUMBER_PATTERN.sub("", self.file_folder)
+
+    @property
+    def number(self) -> int:
+        match = PART_NUMBER_PATTERN.search(self.file_folder)
+        return int(match[1]) if match else 1
 
 
 class ListingPage(BaseModel):
@@ -62,7 +72,15 @@ def download_export_file(client: SourceClient, dataset: Dataset, key: str, size_
             raise DownloadError(f"{dataset.name}: the export changed during the download of {key}")
         return str(files[key].file_url)
 
-    client.download_file(fetch_signed_url, path, min_size_bytes=size_bytes)
+    def validate_file(path: Path) -> None:
+        # A .gz file is sometimes delivered uncompressed. It then has no checksum that would reveal a truncation.
+        with path.open("rb") as file:
+            is_gzip = file.read(len(GZIP_MAGIC_NUMBER)) == GZIP_MAGIC_NUMBER
+        if not is_gzip and path.stat().st_size < size_bytes:
+            raise InvalidResponseError(f"received {path.stat().st_size} bytes, expected at least {size_bytes}")
+        dataset.validate_file(path)
+
+    client.download_file(fetch_signed_url, path, validate_file)
 
 
 def _fetch_newest_export(client: SourceClient, dataset: Dataset) -> dict[str, ListedFile]:
@@ -70,11 +88,12 @@ def _fetch_newest_export(client: SourceClient, dataset: Dataset) -> dict[str, Li
     if not parts:
         raise DownloadError(f"{dataset.name}: dataset {dataset.id} lists no export")
     newest_export_name = max(part.export_name for part in parts)
+    parts = [part for part in parts if part.export_name == newest_export_name]
+    numbers = {part.number for part in parts}
+    if missing_numbers := set(range(1, max(numbers))) - numbers:
+        raise DownloadError(f"{dataset.name}: {newest_export_name} lacks the parts {sorted(missing_numbers)}")
     files = {
-        f"{part.file_folder}/{file.file_name}": file
-        for part in parts
-        if part.export_name == newest_export_name
-        for file in _select_data_files(part, dataset)
+        f"{part.file_folder}/{file.file_name}": file for part in parts for file in _select_data_files(part, dataset)
     }
     return dict(sorted(files.items()))
 
