@@ -1,0 +1,5 @@
+import type { FakeOptions } from './fakeOptions';
+
+export function createAccountFakes(_options: FakeOptions) {
+  return {};
+}

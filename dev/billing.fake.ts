@@ -1,0 +1,5 @@
+import type { FakeOptions } from './fakeOptions';
+
+export function createBillingFakes(_options: FakeOptions) {
+  return {};
+}

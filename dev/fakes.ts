@@ -1,0 +1,29 @@
+import { SETTINGS_STORE } from '../src/features/settings';
+import type { Container } from '../src/shared/di';
+import { createAccountFakes } from './account.fake';
+import { createArFakes } from './ar.fake';
+import { createBillingFakes } from './billing.fake';
+import { createDeviceFakes } from './device.fake';
+import type { FakeOptions } from './fakeOptions';
+import { createMapFakes } from './map.fake';
+
+/** A fake for every port except storage and the API, which differ between the preview and Jest. */
+export function createFakes(options: FakeOptions) {
+  return {
+    ...createDeviceFakes(options),
+    ...createAccountFakes(options),
+    ...createBillingFakes(options),
+    ...createArFakes(options),
+    ...createMapFakes(options),
+  };
+}
+
+export type Fakes = ReturnType<typeof createFakes>;
+
+export async function applyInitialSettings(container: Container, { demoMode }: FakeOptions): Promise<void> {
+  if (demoMode !== undefined) {
+    const store = container.resolve(SETTINGS_STORE);
+    await store.load();
+    await store.update(settings => ({ ...settings, demoMode: demoMode !== 'false' && demoMode !== '0' }));
+  }
+}

@@ -1,0 +1,32 @@
+@font-face {
+  font-family: 'Inter-Regular';
+  src: url('../../assets/fonts/Inter-Regular.ttf');
+}
+@font-face {
+  font-family: 'Inter-Medium';
+  src: url('../../assets/fonts/Inter-Medium.ttf');
+}
+@font-face {
+  font-family: 'Inter-SemiBold';
+  src: url('../../assets/fonts/Inter-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'Inter-Bold';
+  src: url('../../assets/fonts/Inter-Bold.ttf');
+}
+@font-face {
+  font-family: 'IBMPlexSansArabic-Regular';
+  src: url('../../assets/fonts/IBMPlexSansArabic-Regular.ttf');
+}
+@font-face {
+  font-family: 'IBMPlexSansArabic-Medium';
+  src: url('../../assets/fonts/IBMPlexSansArabic-Medium.ttf');
+}
+@font-face {
+  font-family: 'IBMPlexSansArabic-SemiBold';
+  src: url('../../assets/fonts/IBMPlexSansArabic-SemiBold.ttf');
+}
+@font-face {
+  font-family: 'IBMPlexSansArabic-Bold';
+  src: url('../../assets/fonts/IBMPlexSansArabic-Bold.ttf');
+}

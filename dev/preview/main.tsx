@@ -1,0 +1,43 @@
+import 'reflect-metadata';
+import '../../global.css';
+import './fonts.css';
+import './preview.css';
+
+import { createRoot } from 'react-dom/client';
+
+import { App } from '../../src/app/App';
+import { createContainer } from '../../src/app/container';
+import { applyInitialSettings, createFakes, type Fakes } from '../fakes';
+import { browserStorage } from './browserStorage';
+
+declare global {
+  interface Window {
+    /** Browser tests drive the fakes through this. */
+    fakes: Fakes;
+  }
+}
+
+const DEFAULT_API_PORT = 8000;
+
+const options = Object.fromEntries(new URLSearchParams(location.search));
+const fakes = createFakes(options);
+window.fakes = fakes;
+
+function updateNetworkStatus(): void {
+  fakes.networkStatus.setState({ isOnline: navigator.onLine });
+}
+
+updateNetworkStatus();
+window.addEventListener('online', updateNetworkStatus);
+window.addEventListener('offline', updateNetworkStatus);
+document.documentElement.style.fontSize = `${Number(options.fontScale ?? 1) * 100}%`;
+
+const container = createContainer({
+  ...fakes,
+  storage: browserStorage,
+  apiConfiguration: { baseUrl: `http://${location.hostname}:${Number(options.apiPort ?? DEFAULT_API_PORT)}` },
+});
+
+void applyInitialSettings(container, options).then(() =>
+  createRoot(document.getElementById('root')!).render(<App container={container} />),
+);

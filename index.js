@@ -1,0 +1,5 @@
+import { API_URL } from '@env';
+
+import { createNativeAdapters, registerApp } from './src/app/bootstrap';
+
+registerApp(createNativeAdapters(API_URL));

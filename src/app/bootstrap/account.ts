@@ -1,0 +1,5 @@
+import type { AccountAdapters } from '../../features/account';
+
+export function createAccountAdapters(): AccountAdapters {
+  return {};
+}

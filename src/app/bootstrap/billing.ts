@@ -1,0 +1,5 @@
+import type { BillingAdapters } from '../../features/billing';
+
+export function createBillingAdapters(): BillingAdapters {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { MapAdapters } from '../../features/map';
+
+export function createMapAdapters(): MapAdapters {
+  return {};
+}

@@ -1,0 +1,3 @@
+export function BuildingScreen(): null {
+  return null;
+}

@@ -1,0 +1,8 @@
+export interface WatchItem {
+  id: string;
+  userId: string | null;
+  buildingId: string;
+  addedAt: string;
+  /** Shown when the building has left the snapshot. */
+  buildingName: string | null;
+}

@@ -1,0 +1,5 @@
+import type { components } from './schema.generated';
+
+export * from './client';
+
+export type ApiSchemas = components['schemas'];

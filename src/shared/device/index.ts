@@ -1,0 +1,4 @@
+export * from './hooks';
+export * from './ports';
+export * from './registration';
+export * from './subscriptions';

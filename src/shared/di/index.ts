@@ -1,0 +1,2 @@
+export { combineSubscriptions, Container, createToken, type Token, type Unsubscribe } from './container';
+export { ContainerContext, useService } from './useService';

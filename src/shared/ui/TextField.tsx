@@ -1,0 +1,84 @@
+import { clsx } from 'clsx';
+import { type ComponentType, type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { TextInput, type TextInputProps, View } from 'react-native';
+
+import { useIsRightToLeft } from '../i18n';
+import { AppText } from './AppText';
+import { useColors, useFontFamily, useThemeScheme } from './theme';
+import { FONT_SIZES } from './tokens';
+
+export interface TextFieldProps extends TextInputProps {
+  label: string;
+  isLabelHidden?: boolean;
+  error?: string | null;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  /** Within a Sheet, pass BottomSheetTextInput, which keeps the sheet above the keyboard. */
+  inputComponent?: ComponentType<TextInputProps>;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  label,
+  isLabelHidden,
+  error,
+  leading,
+  trailing,
+  inputComponent: Input = TextInput,
+  style,
+  onFocus,
+  onBlur,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const colors = useColors();
+  const [isFocused, setIsFocused] = useState(false);
+  const inputStyle = {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 48,
+    padding: 0,
+    color: colors.textPrimary,
+    fontFamily: useFontFamily('Medium'),
+    fontSize: FONT_SIZES.large.size,
+    textAlign: useIsRightToLeft() ? 'right' : 'left',
+  } as const;
+  const restingBorderClass = isFocused ? 'border-brand' : 'border-divider';
+  return (
+    <View className="gap-1.5">
+      {!isLabelHidden && (
+        <AppText aria-hidden size="label" weight="Medium" color="textSecondary">
+          {label}
+        </AppText>
+      )}
+      <View
+        className={clsx(
+          'flex-row items-center gap-3 rounded-[14px] border bg-surface px-3.5',
+          error ? 'border-dangerText' : restingBorderClass,
+        )}
+      >
+        {leading}
+        <Input
+          aria-label={label}
+          placeholderTextColor={colors.textSecondary}
+          keyboardAppearance={useThemeScheme()}
+          style={[inputStyle, style]}
+          onFocus={event => {
+            setIsFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={event => {
+            setIsFocused(false);
+            onBlur?.(event);
+          }}
+          {...inputProps}
+        />
+        {trailing}
+      </View>
+      {error ? (
+        <AppText role="alert" size="caption" color="dangerText">
+          {error}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
