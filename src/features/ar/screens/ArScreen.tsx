@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StatusBar, View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { COLORS, ThemeScope } from '../../../shared/ui';
+import { COLORS, LightStatusBar, ThemeScope } from '../../../shared/ui';
 import { DemoSkyline } from '../components/DemoSkyline';
 import { DuskBackdrop } from '../components/DuskBackdrop';
 import { LabelView } from '../components/LabelView';
@@ -17,7 +17,7 @@ export function ArScreen(): ReactElement {
 
   return (
     <ThemeScope scheme="dark" className="flex-1 overflow-hidden bg-screen">
-      {isActive && <StatusBar barStyle="light-content" />}
+      <LightStatusBar />
       {status === 'demo' && <DemoSkyline scene={pricedScene?.scene} tracker={tracker} viewport={viewport} />}
       {CameraPreview && (
         // The frame continues under the tab bar, so the image has the size and the centre of the viewport.
