@@ -2,6 +2,7 @@ import asyncio
 import gzip
 import logging
 import time
+from collections.abc import Mapping
 
 from fastapi import Response
 from sqlalchemy import Engine
@@ -19,30 +20,31 @@ RECHECK_WAIT_SECONDS = 0.5
 
 
 class CachedSnapshot:
-    """The bodies and response headers of one snapshot, computed once."""
+    """The responses of one snapshot, created once and shared by all requests."""
 
     def __init__(self, published: PublishedSnapshot) -> None:
         self.id = published.id
         self._quoted_tag = f'"{published.id}"'
-        self._bodies = {
-            "br": published.brotli_body,
-            "gzip": published.gzip_body,
-            "identity": gzip.decompress(published.gzip_body),
-        }
-        self._cache_headers = {
-            # Weak, because all encodings share the tag.
+        # The tag is weak, because all encodings share it.
+        cache_headers = {
             "ETag": f"W/{self._quoted_tag}",
             "Cache-Control": "public, no-cache",
             "Vary": "Accept-Encoding",
         }
-        self._body_headers = {**self._cache_headers, "X-Uncompressed-Length": str(len(self._bodies["identity"]))}
+        self._not_modified_response = Response(status_code=304, headers=cache_headers)
 
-    def create_response(self, if_none_match: str, accept_encoding: str) -> Response:
-        if matches_entity_tag(if_none_match, self._quoted_tag):
-            return Response(status_code=304, headers=self._cache_headers)
-        encoding = select_encoding(accept_encoding, ("br", "gzip"))
-        headers = self._body_headers if encoding == "identity" else {**self._body_headers, "Content-Encoding": encoding}
-        return Response(self._bodies[encoding], headers=headers, media_type="application/json")
+        body = gzip.decompress(published.gzip_body)
+        headers = {**cache_headers, "Content-Type": "application/json", "X-Uncompressed-Length": str(len(body))}
+        self._responses = {
+            "br": Response(published.brotli_body, headers={**headers, "Content-Encoding": "br"}),
+            "gzip": Response(published.gzip_body, headers={**headers, "Content-Encoding": "gzip"}),
+            "identity": Response(body, headers=headers),
+        }
+
+    def select_response(self, request_headers: Mapping[str, str]) -> Response:
+        if matches_entity_tag(request_headers.get("if-none-match", ""), self._quoted_tag):
+            return self._not_modified_response
+        return self._responses[select_encoding(request_headers.get("accept-encoding", ""), ("br", "gzip"))]
 
 
 class SnapshotCache:

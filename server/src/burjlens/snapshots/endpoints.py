@@ -1,9 +1,10 @@
-from collections.abc import AsyncIterator
+from collections.abc import AsyncIterator, Callable, Coroutine
 from contextlib import asynccontextmanager
-from typing import Annotated
+from typing import Annotated, Any
 
 from fastapi import APIRouter, FastAPI, Path, Request, Response
 from fastapi.responses import FileResponse, JSONResponse
+from fastapi.routing import APIRoute
 
 from burjlens.config import AppSettings
 from burjlens.database import DatabaseSession
@@ -26,12 +27,29 @@ async def manage_snapshot_cache(app: FastAPI) -> AsyncIterator[None]:
     yield
 
 
+class DirectRoute(APIRoute):
+    """Passes the request straight to its endpoint. Dependency resolution would dominate the cost of a 304."""
+
+    def get_route_handler(self) -> Callable[[Request], Coroutine[Any, Any, Response]]:
+        return self.endpoint
+
+
 router = APIRouter(tags=["snapshots"], lifespan=manage_snapshot_cache)
 
 
-# The headers are read from `request`, because declared parameters and dependencies reduce this route's throughput.
-@router.get(
+async def get_snapshot(request: Request) -> Response:
+    """Returns 404 `snapshot_not_published` before the first snapshot is published."""
+    cache: SnapshotCache = request.app.state.snapshot_cache
+    snapshot = await cache.get_snapshot()
+    if snapshot is None:
+        raise ApiError(404, "snapshot_not_published", "No snapshot has been published")
+    return snapshot.select_response(request.headers)
+
+
+router.add_api_route(
     "/snapshot",
+    get_snapshot,
+    route_class_override=DirectRoute,
     response_model=Snapshot,
     responses={
         200: {
@@ -44,14 +62,6 @@ router = APIRouter(tags=["snapshots"], lifespan=manage_snapshot_cache)
     },
     openapi_extra={"parameters": [{"name": "If-None-Match", "in": "header", "schema": {"type": "string"}}]},
 )
-async def get_snapshot(request: Request) -> Response:
-    """Returns 404 `snapshot_not_published` before the first snapshot is published."""
-    cache: SnapshotCache = request.app.state.snapshot_cache
-    snapshot = await cache.get_snapshot()
-    if snapshot is None:
-        raise ApiError(404, "snapshot_not_published", "No snapshot has been published")
-    headers = request.headers
-    return snapshot.create_response(headers.get("if-none-match", ""), headers.get("accept-encoding", ""))
 
 
 @router.get("/outlines/{outlineVersion}/{x}/{y}.json", response_model=OutlineTile)
