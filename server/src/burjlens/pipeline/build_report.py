@@ -6,6 +6,7 @@ from dataclasses import asdict
 from datetime import date
 
 from burjlens.pipeline.catalog.assembly import Catalog
+from burjlens.pipeline.linking.coverage import AreaCoverage
 from burjlens.pipeline.records import FileReport
 from burjlens.schemas import ApiModel
 from burjlens.snapshots.schemas import AggregationLevel, Snapshot
@@ -26,6 +27,7 @@ class BuildReport(ApiModel):
     directly_priced_building_count: int
     link_counts_by_method: dict[str, int]
     files: list[RegistryFileReport]
+    area_coverage: list[AreaCoverage]
 
 
 def create_build_report(snapshot: Snapshot, catalog: Catalog, file_reports: Sequence[FileReport]) -> BuildReport:
@@ -43,4 +45,5 @@ def create_build_report(snapshot: Snapshot, catalog: Catalog, file_reports: Sequ
         directly_priced_building_count=len(directly_priced_ids),
         link_counts_by_method=Counter(sorted(link.match_method for link in catalog.links.buildings)),
         files=[RegistryFileReport(**asdict(file_report)) for file_report in file_reports],
+        area_coverage=catalog.coverage,
     )

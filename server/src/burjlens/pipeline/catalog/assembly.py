@@ -1,17 +1,24 @@
 """Combines outlines, areas and registry names into the list of apartment buildings."""
 
+from collections.abc import Sequence
 from dataclasses import dataclass
 from datetime import date
 from pathlib import Path
 
 from duckdb import DuckDBPyConnection
 
-from burjlens.pipeline.catalog.classification import is_apartment_building
+from burjlens.pipeline.catalog import portal_ids
+from burjlens.pipeline.catalog.classification import select_apartment_buildings
+from burjlens.pipeline.catalog.display_names import find_arabic_name, format_name, list_aliases
+from burjlens.pipeline.catalog.overlaps import merge_nodes_into_outlines, name_towers_after_podiums, remove_duplicates
+from burjlens.pipeline.errors import PipelineError
 from burjlens.pipeline.geography.areas import AREAS_FILE_NAME, read_areas
 from burjlens.pipeline.geography.footprints import Footprint, read_footprints
 from burjlens.pipeline.geography.osm import find_extract
-from burjlens.pipeline.geography.osm_names import get_alternative_names, get_arabic_name
+from burjlens.pipeline.linking.aliases import find_alias
+from burjlens.pipeline.linking.coverage import AreaCoverage, measure_coverage
 from burjlens.pipeline.linking.linker import create_building_links, link_areas, match_footprints
+from burjlens.pipeline.linking.matches import Match
 from burjlens.pipeline.linking.registry_names import read_registry_entries
 from burjlens.pipeline.links import RegistryLinks
 from burjlens.snapshots.schemas import Area, Building, PortalIds
@@ -19,38 +26,61 @@ from burjlens.snapshots.schemas import Area, Building, PortalIds
 
 @dataclass(frozen=True)
 class Catalog:
+    """`areas` are those with a listed building. `footprints` are the buildings of every use."""
+
     areas: list[Area]
     buildings: list[Building]
-    links: RegistryLinks
     footprints: list[Footprint]
+    links: RegistryLinks
+    coverage: list[AreaCoverage]
 
 
 def assemble_catalog(data_directory: Path, connection: DuckDBPyConnection, as_of: date) -> Catalog:
-    geography_directory = data_directory / "geography"
-    area_index = read_areas(geography_directory / AREAS_FILE_NAME)
-    footprints = read_footprints(find_extract(geography_directory), area_index)
+    """`connection` holds the `records` table."""
+    portal_pages = portal_ids.read_portal_pages(data_directory / portal_ids.PORTAL_IDS_FILE_NAME)
+    area_index = read_areas(data_directory / "geography" / AREAS_FILE_NAME)
+    extract_path = find_extract(data_directory / "geography")
+    footprints = merge_nodes_into_outlines(read_footprints(extract_path, area_index))
+    _apply_common_names(footprints)
+    name_towers_after_podiums(footprints)
+
     entries = read_registry_entries(connection)
     area_links = link_areas(entries, area_index)
     matches = match_footprints(footprints, entries, area_links)
-    listed = [footprint for footprint in footprints if is_apartment_building(footprint, footprint in matches)]
+    listed = remove_duplicates(select_apartment_buildings(footprints, matches))
+    if not listed:
+        raise PipelineError(f"{extract_path.name}: no apartment building is inside an area of {AREAS_FILE_NAME}")
+
     area_ids = {footprint.area.id for footprint in listed}
-    buildings = [
-        Building(
-            id=footprint.id,
-            name=footprint.name,
-            name_ar=get_arabic_name(footprint.tags),
-            aliases=get_alternative_names(footprint.tags),
-            area_id=footprint.area.id,
-            emirate=footprint.area.emirate,
-            lat=footprint.position[0],
-            lon=footprint.position[1],
-            height_m=footprint.height_m,
-            portal_ids=PortalIds(),
-            updated_at=as_of,
-        )
-        for footprint in listed
-    ]
+    areas = [area_index.areas[area_id] for area_id in sorted(area_ids)]
+    buildings = [_create_building(footprint, matches.get(footprint, []), as_of) for footprint in listed]
+    portal_ids.assign_area_ids(areas, portal_pages)
+    portal_ids.assign_building_ids(buildings, portal_pages, area_index)
     links = RegistryLinks(
-        create_building_links(listed, matches), [link for link in area_links if link.area_id in area_ids]
+        buildings=create_building_links(listed, matches),
+        areas=[link for link in area_links if link.area_id in area_ids],
     )
-    return Catalog([area_index.areas[area_id] for area_id in sorted(area_ids)], buildings, links, footprints)
+    return Catalog(areas, buildings, footprints, links, measure_coverage(entries, links))
+
+
+def _apply_common_names(footprints: Sequence[Footprint]) -> None:
+    for footprint in footprints:
+        if footprint.name and (alias := find_alias(footprint)) and alias.common_name:
+            footprint.name = alias.common_name
+
+
+def _create_building(footprint: Footprint, matches: Sequence[Match], as_of: date) -> Building:
+    lat, lon = footprint.position
+    return Building(
+        id=footprint.id,
+        name=format_name(footprint.name),
+        name_ar=find_arabic_name(footprint, matches),
+        aliases=list_aliases(footprint, matches),
+        area_id=footprint.area.id,
+        emirate=footprint.area.emirate,
+        lat=lat,
+        lon=lon,
+        height_m=footprint.height_m,
+        portal_ids=PortalIds(),
+        updated_at=as_of,
+    )

@@ -5,10 +5,13 @@ from collections.abc import Iterable, Mapping, Sequence
 
 from burjlens.pipeline.geography.areas import AreaIndex
 from burjlens.pipeline.geography.footprints import Footprint
-from burjlens.pipeline.linking.matcher import Match, match_area
+from burjlens.pipeline.linking.aliases import match_aliases
+from burjlens.pipeline.linking.building_matcher import match_buildings
+from burjlens.pipeline.linking.matches import Match
+from burjlens.pipeline.linking.project_matcher import match_projects
 from burjlens.pipeline.linking.registry_names import RegistryEntry
 from burjlens.pipeline.links import AreaLink, BuildingLink
-from burjlens.snapshots.schemas import Emirate
+from burjlens.snapshots.schemas import Area, Emirate
 
 
 def link_areas(registry_areas: Iterable[tuple[Emirate, str]], area_index: AreaIndex) -> list[AreaLink]:
@@ -34,9 +37,23 @@ def match_footprints(
         entries_by_area_id[link.area_id] += entries_by_area[link.emirate, link.registry_area]
 
     matches: dict[Footprint, list[Match]] = {}
-    for area_id, entries in entries_by_area_id.items():
-        matches |= match_area(footprints_by_area_id[area_id], entries)
+    for area_id, area_footprints in footprints_by_area_id.items():
+        if entries := entries_by_area_id.get(area_id):
+            matches |= _match_area(area_footprints, entries, area_footprints[0].area)
     return matches
+
+
+def _match_area(
+    footprints: Sequence[Footprint], entries: Sequence[RegistryEntry], area: Area
+) -> dict[Footprint, list[Match]]:
+    matches = match_aliases(footprints, entries)
+    aliased_entries = {match.entry for found in matches.values() for match in found if not match.is_project_only}
+    matches |= match_buildings(
+        [footprint for footprint in footprints if footprint not in matches],
+        [entry for entry in entries if entry not in aliased_entries],
+        area,
+    )
+    return matches | match_projects(footprints, entries, area, matches)
 
 
 def create_building_links(

@@ -3,108 +3,75 @@
 import re
 import unicodedata
 from dataclasses import dataclass
-from functools import lru_cache
+from functools import cached_property, lru_cache
 
 from rapidfuzz.distance import DamerauLevenshtein
 
+NUMBER_WORDS = {"one": "1", "two": "2", "three": "3", "four": "4", "five": "5", "six": "6"}
+ROMAN_NUMERALS = {"ii": "2", "iii": "3", "lll": "3", "iv": "4", "vi": "6", "vii": "7", "viii": "8", "ix": "9"}
 SYNONYMS = {
     "blvd": "boulevard",
     "bldg": "building",
-    "bld": "building",
     "appartment": "apartment",
     "apt": "apartment",
     "residency": "residence",
-    "residential": "residence",
     "centre": "center",
     "cent": "central",
     "harbor": "harbour",
     "poduim": "podium",
-    **dict(zip(["ii", "iii", "iv", "vi", "vii", "viii", "ix"], "2346789", strict=True)),
-    **dict(zip(["one", "two", "three", "four", "five", "six"], "123456", strict=True)),
+    **NUMBER_WORDS,
+    **ROMAN_NUMERALS,
 }
-# "BD", "DD" and "DM" are a developer's prefixes for Burj Dubai, Downtown Dubai and Dubai Marina.
-IGNORED_WORDS = {"the", "al", "el", "and", "at", "of", "no", "bd", "dd", "dm", "block"}
+# "BD", "DD", "DM" and "GR" are a developer's prefixes for Burj Dubai, Downtown Dubai, Dubai Marina and The Greens.
+IGNORED_WORDS = {"the", "al", "and", "at", "of", "block", "wing", "residential", "bd", "dd", "dm", "gr"}
 BUILDING_KINDS = {"tower", "residence", "building", "apartment"}
 DIRECTIONS = {"north", "south", "east", "west", "central", "podium"}
-LOCATION_SUFFIX = re.compile(
-    r"(?<=\w) (?:downtown(?: dubai)?|dubai marina|business bay|jlt|jvc|jvt|jbr|difc|dubai|abu dhabi)$"
-)
-DEVELOPER_SUFFIX = re.compile(r"(?<=\w) (?:by ([a-z]{2,}(?: [a-z]{2,})*?)|(emaar))(?= tower| building| \d| [a-z]\b|$)")
+DEVELOPER_PREFIX = re.compile(r"^(damac|azizi|binghatti|sobha)(?: maison)? (?=(?!residence|tower|apartment)[a-z]{3})")
+DEVELOPER_SUFFIX = re.compile(r" (?:by (?:al )?([a-z]{2,})(?: [a-z]{2,})*?|(emaar))(?= tower| building| \d| [a-z]\b|$)")
 MIN_TRANSLITERATION_LENGTH = 5
+MAX_TRANSLITERATION_DISTANCE = 3
 MIN_TYPO_LENGTH = 9
+# "Tower 108" is a name. "Tower 2" could be in any development.
+MIN_DISTINCTIVE_NUMBER = 20
 
 
 @dataclass(frozen=True)
 class ParsedName:
-    """ "Bloom Towers B, JVC" has the stem "bloom", the designator "b", the kind "tower" and the location "jvc"."""
+    """For "Elz Tower B by Danube": the stem "elz", the designator "b", the kind "tower" and the developer "danube"."""
 
     stem: str
     designators: tuple[str, ...]
     kinds: frozenset[str]
     developer: str | None
-    location: str | None
 
-    @property
+    @cached_property
     def consonants(self) -> str:
         """The part of the stem that transliterations share: "Noujoum" and "Nujoom" both give "njm"."""
         return re.sub(r"(\D)\1+", r"\1", re.sub(r"(?<=.)[aeiouy]", "", self.stem))
 
+    @property
+    def is_distinctive(self) -> bool:
+        """Whether the name identifies a building within an area. Codes such as "G-24" do, and "Block A" does not."""
+        if self.stem:
+            return True
+        numbers = [int(designator) for designator in self.designators if designator.isdecimal()]
+        is_code = bool(numbers) and len(self.designators) > 1
+        return is_code or (bool(self.kinds) and max(numbers, default=0) >= MIN_DISTINCTIVE_NUMBER)
+
 
 @dataclass(frozen=True, order=True)
 class Difference:
-    """How far two names of one development are apart. The smaller value is the better match."""
+    """How far apart two names of one development are. The smaller value is the better match."""
 
-    is_misspelled: bool
-    omitted_word_count: int
+    is_respelled: bool = False
+    omission_count: int = 0
 
-
-@lru_cache(maxsize=100_000)
-def parse_name(name: str) -> ParsedName:
-    text = _normalize_text(name)
-    developer = DEVELOPER_SUFFIX.search(text)
-    text = DEVELOPER_SUFFIX.sub("", text)
-    location = LOCATION_SUFFIX.search(text)
-    words = [_normalize_word(word) for word in LOCATION_SUFFIX.sub("", text).split()]
-    kinds = frozenset(words) & BUILDING_KINDS
-    words = [word for word in words if word not in IGNORED_WORDS and word not in kinds]
-
-    # A number or a direction ahead of the last proper word is part of the stem: "29 Boulevard", "South Ridge".
-    stem_length = max((index + 1 for index, word in enumerate(words) if not _is_designator(word)), default=0)
-    return ParsedName(
-        stem="".join(word.removeprefix("al") if len(word) > 5 else word for word in words[:stem_length]),
-        designators=tuple(words[stem_length:]),
-        kinds=kinds,
-        developer=developer and (developer[1] or developer[2]),
-        location=location and location.group().split()[0],
-    )
+    def add_omissions(self, count: int) -> "Difference":
+        return Difference(self.is_respelled, self.omission_count + count)
 
 
-def compare_developments(first: ParsedName, second: ParsedName) -> Difference | None:
-    """Compare everything except the designators. Return None where the names denote different developments."""
-    if first.stem != second.stem and not _is_respelling(first, second):
-        return None
-    # "Marina Tower" is not "Marina Residence", though either can be written without its kind.
-    if not (first.kinds <= second.kinds or second.kinds <= first.kinds):
-        return None
-    omitted_word_count = len(first.kinds ^ second.kinds)
-    for first_value, second_value in ((first.developer, second.developer), (first.location, second.location)):
-        if first_value != second_value:
-            if first_value and second_value:
-                return None
-            omitted_word_count += 1
-    return Difference(first.stem != second.stem, omitted_word_count)
-
-
-def _is_respelling(first: ParsedName, second: ParsedName) -> bool:
-    if re.findall(r"\d+", first.stem) != re.findall(r"\d+", second.stem):
-        return False
-    length = min(len(first.stem), len(second.stem))
-    distance = DamerauLevenshtein.distance(first.stem, second.stem)
-    is_transliteration = first.consonants == second.consonants and length >= MIN_TRANSLITERATION_LENGTH
-    return (is_transliteration and distance <= 3) or (length >= MIN_TYPO_LENGTH and distance == 1)
-
-
-def _normalize_text(name: str) -> str:
+def normalize_text(name: str) -> str:
+    """Return lowercase words and numbers, without accents or punctuation: "Forte T1" gives "forte tower 1"."""
     text = "".join(char for char in unicodedata.normalize("NFKD", name.casefold()) if not unicodedata.combining(char))
     text = re.sub(r"['`’]", "", text)
     text = re.sub(r"(?<=[a-z]{3})(?=towers?\b)", " ", text)
@@ -112,12 +79,56 @@ def _normalize_text(name: str) -> str:
     return re.sub(r"(?<=\w) t (?=\d\b|east|west|cent)", " tower ", text)
 
 
+@lru_cache(maxsize=200_000)
+def parse_name(name: str) -> ParsedName:
+    text, developer = normalize_text(name), None
+    if match := DEVELOPER_SUFFIX.search(text) or DEVELOPER_PREFIX.search(text):
+        text, developer = text[: match.start()] + text[match.end() :], next(filter(None, match.groups()))
+    words = [_normalize_word(word) for word in re.sub(r" i$", " 1", text).split()]
+    kinds = frozenset(words) & BUILDING_KINDS
+    words = [word for word in words if word not in IGNORED_WORDS and word not in kinds]
+
+    # A number or a direction ahead of the last proper word is part of the stem: "29 Boulevard", "South Ridge".
+    stem_length = max((index + 1 for index, word in enumerate(words) if not _is_designator(word)), default=0)
+    stem = "".join(word.removeprefix("al") if len(word) > 5 else word for word in words[:stem_length])
+    return ParsedName(stem, tuple(words[stem_length:]), kinds, developer)
+
+
+def compare_developments(first: ParsedName, second: ParsedName) -> Difference | None:
+    """Compare everything except the designators. Return None where the names denote different developments."""
+    is_respelled = first.stem != second.stem
+    if is_respelled and not _is_respelling(first, second):
+        return None
+    # "Marina Tower" is not "Marina Residence", though either can be written without its kind.
+    if not (first.kinds <= second.kinds or second.kinds <= first.kinds):
+        return None
+    omission_count = len(first.kinds ^ second.kinds)
+    if first.developer == second.developer:
+        return Difference(is_respelled, omission_count)
+    # "Binghatti Rose" is not "Rose Tower": a developer can be omitted only if nothing else differs.
+    if (first.developer and second.developer) or is_respelled or omission_count:
+        return None
+    return Difference(omission_count=1)
+
+
+def _is_respelling(first: ParsedName, second: ParsedName) -> bool:
+    if re.findall(r"\d+", first.stem) != re.findall(r"\d+", second.stem):
+        return False
+    # "East Heights" and "West Heights" are close in spelling, and are never the same building.
+    if any((direction in first.stem) != (direction in second.stem) for direction in DIRECTIONS):
+        return False
+    length = min(len(first.stem), len(second.stem))
+    distance = DamerauLevenshtein.distance(first.stem, second.stem)
+    if first.consonants == second.consonants and length >= MIN_TRANSLITERATION_LENGTH:
+        return distance <= MAX_TRANSLITERATION_DISTANCE
+    return length >= MIN_TYPO_LENGTH and distance == 1
+
+
 def _normalize_word(word: str) -> str:
     if word.isdecimal():
         return str(int(word))
-    if len(word) > 3 and word not in SYNONYMS:
-        word = word.removesuffix("s")
-    return SYNONYMS.get(word, word)
+    singular = word.removesuffix("s") if len(word) > 3 else word
+    return SYNONYMS.get(singular, singular)
 
 
 def _is_designator(word: str) -> bool:
