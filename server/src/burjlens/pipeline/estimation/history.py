@@ -1,21 +1,17 @@
-"""Quarterly medians of new rents and of ready sale prices per square foot."""
+"""Quarterly medians of new rents, and of the price per square foot of finished apartments."""
 
+from collections.abc import Sequence
 from datetime import date
 from functools import cache
 
 import numpy as np
 from duckdb import DuckDBPyConnection
 
-from burjlens.pipeline.estimation.deals import (
-    BEDROOM_COUNTS,
-    Deals,
-    IndexArray,
-    RecordType,
-    find_newest_date,
-    load_deals,
-)
+from burjlens.pipeline.estimation.arrays import compute_weighted_median
+from burjlens.pipeline.estimation.deals import BEDROOM_COUNTS, Deals, RecordType, find_newest_date, load_deals
+from burjlens.pipeline.estimation.outliers import find_market_deals
 from burjlens.pipeline.estimation.rounding import SQFT_PER_SQM, round_amount
-from burjlens.pipeline.estimation.scopes import Scope, create_area_scopes, create_building_scopes
+from burjlens.pipeline.estimation.scopes import OWN_LEVELS, Scope, Selection, create_area_scopes, create_building_scopes
 from burjlens.pipeline.links import RegistryLinks
 from burjlens.snapshots.schemas import (
     AggregationLevel,
@@ -27,9 +23,11 @@ from burjlens.snapshots.schemas import (
     HistorySeries,
 )
 
-HISTORY_YEARS = 5
+QUARTER_COUNT = 20
 MIN_QUARTER_SAMPLE_SIZE = 3
 MIN_POINT_COUNT = 2
+# A building's own series is replaced by its project's if it has less than this share of the project's points.
+MIN_POINT_SHARE = 0.5
 
 
 def compute_history(connection: DuckDBPyConnection, buildings: list[Building], links: RegistryLinks) -> History:
@@ -39,52 +37,75 @@ def compute_history(connection: DuckDBPyConnection, buildings: list[Building], l
         return History(buildings={}, areas={})
 
     @cache
-    def load_market(emirate: Emirate, record_type: RecordType) -> Deals:
-        return load_deals(connection, emirate, record_type, date(as_of.year - HISTORY_YEARS, 1, 1), as_of)
+    def load_market(emirate: Emirate, record_type: RecordType) -> MarketHistory:
+        return MarketHistory(load_deals(connection, emirate, record_type, as_of), record_type)
 
-    def compute_all(scopes: dict[str, Scope], levels: list[AggregationLevel]) -> dict[str, list[HistorySeries]]:
-        result = {}
+    def compute_entities(
+        scopes: dict[str, Scope], levels: Sequence[AggregationLevel]
+    ) -> dict[str, list[HistorySeries]]:
+        series_by_id = {}
         for entity_id, scope in scopes.items():
-            series = [_compute_series(load_market(scope.emirate, RecordType.SALE), scope, levels, None)]
-            rents = load_market(scope.emirate, RecordType.RENT)
-            series += [_compute_series(rents, scope, levels, count) for count in BEDROOM_COUNTS]
-            if any(series):
-                result[entity_id] = [item for item in series if item]
-        return result
+            sales, rents = load_market(scope.emirate, RecordType.SALE), load_market(scope.emirate, RecordType.RENT)
+            candidates = [sales.compute_series(scope, levels, None)]
+            candidates += [rents.compute_series(scope, levels, bedroom_count) for bedroom_count in BEDROOM_COUNTS]
+            if series := [candidate for candidate in candidates if candidate]:
+                series_by_id[entity_id] = series
+        return series_by_id
 
     return History(
-        buildings=compute_all(
-            create_building_scopes(buildings, links), [AggregationLevel.BUILDING, AggregationLevel.PROJECT]
-        ),
-        areas=compute_all(create_area_scopes(links), [AggregationLevel.AREA]),
+        buildings=compute_entities(create_building_scopes(buildings, links), OWN_LEVELS),
+        areas=compute_entities(create_area_scopes(links), [AggregationLevel.AREA]),
     )
 
 
-def _compute_series(
-    deals: Deals, scope: Scope, levels: list[AggregationLevel], bedroom_count: int | None
-) -> HistorySeries | None:
-    for level in levels:
-        points = _compute_points(deals, deals.select_rows(scope, level), bedroom_count)
-        if len(points) >= MIN_POINT_COUNT:
-            metric = HistoryMetric.PRICE_PER_SQFT if bedroom_count is None else HistoryMetric.RENT
-            return HistorySeries(metric=metric, bedroom_count=bedroom_count, aggregation_level=level, points=points)
-    return None
+class MarketHistory:
+    def __init__(self, deals: Deals, record_type: RecordType) -> None:
+        is_rent = record_type is RecordType.RENT
+        self._deals = deals
+        self._metric = HistoryMetric.RENT if is_rent else HistoryMetric.PRICE_PER_SQFT
+        self._values = deals.amount_aed if is_rent else deals.amount_aed / (deals.size_sqm * SQFT_PER_SQM)
+        months_since_epoch = (np.datetime64(deals.as_of) - deals.age_days).astype("datetime64[M]").astype(np.int64)
+        self._quarter_indexes = (months_since_epoch + 1970 * 12) // 3
+        is_recent = self._quarter_indexes > _get_quarter_index(deals.as_of) - QUARTER_COUNT
+        self._is_usable = find_market_deals(deals) & is_recent & ~np.isnan(self._values)
+        self._points: dict[tuple[Selection, int | None], list[HistoryPoint]] = {}
+
+    def compute_series(
+        self, scope: Scope, levels: Sequence[AggregationLevel], bedroom_count: int | None
+    ) -> HistorySeries | None:
+        """The series of the first of `levels` that has enough points."""
+        points = {level: self._get_points(scope.select_level(level), bedroom_count) for level in levels}
+        min_point_count = max(MIN_POINT_COUNT, MIN_POINT_SHARE * max(map(len, points.values())))
+        for level in levels:
+            if len(points[level]) >= min_point_count:
+                return HistorySeries(
+                    metric=self._metric, bedroom_count=bedroom_count, aggregation_level=level, points=points[level]
+                )
+        return None
+
+    def _get_points(self, selection: Selection, bedroom_count: int | None) -> list[HistoryPoint]:
+        if (selection, bedroom_count) not in self._points:
+            self._points[selection, bedroom_count] = self._compute_points(selection, bedroom_count)
+        return self._points[selection, bedroom_count]
+
+    def _compute_points(self, selection: Selection, bedroom_count: int | None) -> list[HistoryPoint]:
+        rows = self._deals.select_rows(selection, bedroom_count)
+        rows = rows[self._is_usable[rows]]
+        points = []
+        for quarter_index in np.unique(self._quarter_indexes[rows]):
+            quarter_rows = rows[self._quarter_indexes[rows] == quarter_index]
+            if self._deals.is_sample_sufficient(quarter_rows, MIN_QUARTER_SAMPLE_SIZE):
+                record_counts = self._deals.record_count[quarter_rows]
+                median = compute_weighted_median(self._values[quarter_rows], record_counts)
+                points.append(
+                    HistoryPoint(
+                        quarter=f"{quarter_index // 4}-Q{quarter_index % 4 + 1}",
+                        value_aed=round_amount(median),
+                        sample_size=int(record_counts.sum()),
+                    )
+                )
+        return points
 
 
-def _compute_points(deals: Deals, rows: IndexArray, bedroom_count: int | None) -> list[HistoryPoint]:
-    if bedroom_count is None:
-        rows = rows[~np.isnan(deals.size_sqm[rows])]
-        values = deals.amount_aed[rows] / deals.size_sqm[rows] / SQFT_PER_SQM
-    else:
-        rows = rows[deals.bedroom_count[rows] == bedroom_count]
-        values = deals.amount_aed[rows]
-    quarters = deals.date[rows].astype("datetime64[M]").astype(np.int64) // 3
-    return [
-        HistoryPoint(
-            quarter=f"{1970 + quarter // 4}-Q{quarter % 4 + 1}",
-            value_aed=round_amount(np.median(values[quarters == quarter])),
-            sample_size=count,
-        )
-        for quarter, count in zip(*np.unique(quarters, return_counts=True), strict=True)
-        if count >= MIN_QUARTER_SAMPLE_SIZE
-    ]
+def _get_quarter_index(day: date) -> int:
+    return day.year * 4 + (day.month - 1) // 3

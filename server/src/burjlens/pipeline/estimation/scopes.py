@@ -4,7 +4,19 @@ from collections import defaultdict
 from dataclasses import dataclass
 
 from burjlens.pipeline.links import RegistryLinks
-from burjlens.snapshots.schemas import Building, Emirate
+from burjlens.snapshots.schemas import AggregationLevel, Building, Emirate
+
+
+# The levels that are specific to a building, narrowest first.
+OWN_LEVELS = (AggregationLevel.BUILDING, AggregationLevel.PROJECT)
+
+
+@dataclass(frozen=True)
+class Selection:
+    """One level of a scope, as sorted (area, name) pairs. The name is None at the area level."""
+
+    level: AggregationLevel
+    names: tuple[tuple[str, str | None], ...]
 
 
 @dataclass(frozen=True)
@@ -15,6 +27,11 @@ class Scope:
     areas: frozenset[str]
     projects: frozenset[tuple[str, str]] = frozenset()
     buildings: frozenset[tuple[str, str]] = frozenset()
+
+    def select_level(self, level: AggregationLevel) -> Selection:
+        if level is AggregationLevel.AREA:
+            return Selection(level, tuple((area, None) for area in sorted(self.areas)))
+        return Selection(level, tuple(sorted(self.projects if level is AggregationLevel.PROJECT else self.buildings)))
 
 
 def create_area_scopes(links: RegistryLinks) -> dict[str, Scope]:

@@ -6,7 +6,7 @@ from functools import cache
 from duckdb import DuckDBPyConnection
 
 from burjlens.pipeline.estimation.deals import RecordType, find_newest_date
-from burjlens.pipeline.estimation.model import Estimate, MarketModel
+from burjlens.pipeline.estimation.estimator import Estimate, Estimator
 from burjlens.pipeline.estimation.rounding import SQFT_PER_SQM, compute_gross_yield_pct, round_amount
 from burjlens.pipeline.estimation.scopes import Scope, create_area_scopes, create_building_scopes
 from burjlens.pipeline.links import RegistryLinks
@@ -37,14 +37,12 @@ def estimate_prices(connection: DuckDBPyConnection, buildings: list[Building], l
         return PriceTables([], [])
 
     @cache
-    def fit_model(emirate: Emirate, record_type: RecordType) -> MarketModel:
-        return MarketModel(connection, emirate, record_type, as_of)
+    def create_estimator(emirate: Emirate) -> Estimator:
+        return Estimator(connection, emirate, as_of)
 
     @cache
     def estimate_scope(scope: Scope) -> list[PriceFigures]:
-        return _estimate_rows(
-            scope, fit_model(scope.emirate, RecordType.RENT), fit_model(scope.emirate, RecordType.SALE)
-        )
+        return _estimate_rows(create_estimator(scope.emirate), scope)
 
     return PriceTables(
         estimates=[
@@ -60,12 +58,12 @@ def estimate_prices(connection: DuckDBPyConnection, buildings: list[Building], l
     )
 
 
-def _estimate_rows(scope: Scope, rent_model: MarketModel, sale_model: MarketModel) -> list[PriceFigures]:
+def _estimate_rows(estimator: Estimator, scope: Scope) -> list[PriceFigures]:
     rows = []
     for bedroom, bedroom_counts in ROW_BEDROOM_COUNTS.items():
         for bedroom_count in bedroom_counts:
-            rent = rent_model.estimate_amount(scope, bedroom_count)
-            sale = sale_model.estimate_amount(scope, bedroom_count)
+            rent = estimator.estimate_amount(scope, RecordType.RENT, bedroom_count)
+            sale = estimator.estimate_amount(scope, RecordType.SALE, bedroom_count)
             if rent or sale:
                 rows.append(_create_figures(bedroom, bedroom_count, rent, sale))
                 break

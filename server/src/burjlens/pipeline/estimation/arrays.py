@@ -1,0 +1,51 @@
+"""Array types and the robust statistics that NumPy lacks."""
+
+import numpy as np
+from numpy.typing import NDArray
+
+BoolArray = NDArray[np.bool_]
+FloatArray = NDArray[np.float64]
+IntArray = NDArray[np.int64]
+
+
+def compute_trimmed_mean(values: FloatArray, weights: FloatArray, trim_fraction: float) -> float:
+    """The weighted mean after removing `trim_fraction` of the total weight from each end."""
+    order = np.argsort(values, kind="stable")
+    cumulative_weights = np.cumsum(weights[order]) / weights.sum()
+    kept_weights = np.diff(cumulative_weights.clip(trim_fraction, 1 - trim_fraction), prepend=trim_fraction)
+    return float((values[order] * kept_weights).sum() / kept_weights.sum())
+
+
+def compute_weighted_median(values: FloatArray, counts: IntArray) -> float:
+    """The median of `values`, with each repeated as often as its element of `counts` says."""
+    order = np.argsort(values)
+    cumulative_counts = np.cumsum(counts[order])
+    middle_ranks = [(cumulative_counts[-1] - 1) // 2, cumulative_counts[-1] // 2]
+    return float(values[order[np.searchsorted(cumulative_counts, middle_ranks, side="right")]].mean())
+
+
+def compute_group_medians(values: FloatArray, group_ids: IntArray) -> FloatArray:
+    """For each element, the median of its group's values that are not NaN, or NaN if there is none."""
+    _, group_indexes, group_sizes = np.unique(group_ids, return_inverse=True, return_counts=True)
+    sorted_values = values[np.lexsort((values, group_indexes))]  # NaN sorts last
+    starts = np.cumsum(group_sizes) - group_sizes
+    last_offsets = np.maximum(np.bincount(group_indexes[~np.isnan(values)], minlength=len(starts)) - 1, 0)
+    medians: FloatArray = (
+        sorted_values[starts + last_offsets // 2] + sorted_values[starts + (last_offsets + 1) // 2]
+    ) / 2
+    return medians[group_indexes]
+
+
+def count_group_members(group_ids: IntArray) -> IntArray:
+    """For each element, the size of its group."""
+    _, group_indexes, group_sizes = np.unique(group_ids, return_inverse=True, return_counts=True)
+    return group_sizes[group_indexes]
+
+
+def combine_group_ids(*columns: IntArray) -> IntArray:
+    """One id for each distinct combination of the columns' values."""
+    group_ids = np.zeros(len(columns[0]), np.int64)
+    for column in columns:
+        distinct_values, indexes = np.unique(column, return_inverse=True)
+        group_ids = group_ids * len(distinct_values) + indexes
+    return group_ids
