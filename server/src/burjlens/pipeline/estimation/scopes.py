@@ -6,7 +6,6 @@ from dataclasses import dataclass
 from burjlens.pipeline.links import RegistryLinks
 from burjlens.snapshots.schemas import AggregationLevel, Building, Emirate
 
-
 # The levels that are specific to a building, narrowest first.
 OWN_LEVELS = (AggregationLevel.BUILDING, AggregationLevel.PROJECT)
 
