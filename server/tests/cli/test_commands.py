@@ -13,15 +13,8 @@ from tests.snapshots.builds import get_published_id, write_build
 
 
 @pytest.fixture
-def run_command(settings):
+def run_command(environment):
     def run(*arguments, **overrides):
-        environment = {
-            "DATABASE_URL": settings.database_url,
-            "DATA_DIRECTORY": str(settings.data_directory),
-            "SESSION_SECRET": settings.session_secret.get_secret_value(),
-            "SMTP_URL": str(settings.smtp_url),
-            "MAIL_FROM": settings.mail_from,
-        }
         return CliRunner().invoke(cli.app, list(map(str, arguments)), env=environment | overrides)
 
     return run

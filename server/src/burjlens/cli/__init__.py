@@ -28,9 +28,11 @@ def serve_api(
     """Run the API."""
     from burjlens.cli.server import run_server
     from burjlens.config import Settings
+    from burjlens.registry_uploads.authorization import OperatorSettings
 
     # Reports invalid settings once, before Uvicorn starts its processes.
     Settings()
+    OperatorSettings()
     run_server("burjlens.app:create_app", host=host, port=port, worker_count=workers)
 
 

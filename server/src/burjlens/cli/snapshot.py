@@ -23,8 +23,11 @@ def run_build(
     from burjlens.pipeline.build import build_snapshot
 
     with show_progress() as report_progress:
-        build_snapshot(data_directory, output_directory, report_progress)
-        report_progress(f"Wrote the build to {output_directory}")
+        report = build_snapshot(data_directory, output_directory, report_progress)
+        report_progress(
+            f"Wrote {output_directory}: {report.priced_building_count:,} of {report.listed_building_count:,} "
+            f"buildings priced, from records to {report.as_of}"
+        )
 
 
 @app.command("publish")
