@@ -1,15 +1,14 @@
-import type { Container, Unsubscribe } from '../../shared/di';
-export type AccountAdapters = object;
-export function registerAccountServices(_container: Container, _adapters: AccountAdapters): void {}
-export async function startAccount(_container: Container): Promise<Unsubscribe> {
-  return () => {};
-}
-export function SignInScreen(): null {
-  return null;
-}
-export function AccountCard(): null {
-  return null;
-}
-export function AccountActions(): null {
-  return null;
-}
+export type { AccountAdapters, ServerEventType } from './application/ports';
+export {
+  registerAccountServices,
+  SERVER_EVENTS,
+  SESSION_STORE,
+  type SessionStore,
+  startAccount,
+} from './application/services';
+export { AccountActions } from './components/AccountActions';
+export { AccountCard } from './components/AccountCard';
+export type { Account } from './domain/account';
+export { getBackoffDelayMs } from './domain/backoff';
+export { useSession } from './hooks/useSession';
+export { SignInScreen } from './screens/SignInScreen';
