@@ -21,9 +21,18 @@ CREATE_CAST_MACROS = r"""
 CREATE MACRO raise_invalid_value(column_name, cell, expectation) AS
     error(printf('column %s has the value "%s"; expected %s', column_name, coalesce(cell, ''), expectation));
 
-CREATE MACRO cast_text(cell, column_name) AS nullif(trim(cell), '');
+CREATE MACRO is_ascii(cell) AS strlen(cell) = length(cell);
 
-CREATE MACRO cast_label(cell, column_name) AS nullif(lower(trim(cell)), '');
+-- Pasted text has no-break spaces, and fixed-width exports pad with NUL.
+CREATE MACRO cast_text(cell, column_name) AS nullif(trim(CASE
+    WHEN is_ascii(cell) AND NOT contains(cell, chr(0)) THEN cell
+    ELSE regexp_replace(cell, '[\pZ\x00]', ' ', 'g')
+END), '');
+
+CREATE MACRO cast_label(cell, column_name) AS nullif(lower(trim(CASE
+    WHEN is_ascii(cell) THEN cell
+    ELSE cell.regexp_replace('\pZ', ' ', 'g').regexp_replace('\p{Pd}', '-', 'g')
+END)), '');
 
 CREATE MACRO to_ascii_digits(cell) AS translate(cell, '٠١٢٣٤٥٦٧٨٩٫٬', '0123456789.,');
 
@@ -56,9 +65,7 @@ CREATE MACRO cast_fraction(cell, column_name) AS cast_number(cell, column_name, 
 
 CREATE MACRO parse_bedroom_count(label) AS CASE
     WHEN label = 'studio' THEN 0
-    ELSE try_cast(
-        regexp_extract(label, '^(\d\d?)(\.0+)?\+? ?(b/?r|bhk|(bed ?rooms?|beds?|rooms?)( ?(\+|&|and) ?hall)?)?$', 1)
-        AS TINYINT
-    )
+    WHEN regexp_full_match(label, '\d\d?(\.0+)?\+? ?(b/?r|bhk|(bed ?rooms?|beds?|rooms?)( ?(\+|&|and) ?hall)?)?')
+        THEN coalesce(try_cast(left(label, 2) AS TINYINT), left(label, 1)::TINYINT)
 END;
 """

@@ -84,11 +84,11 @@ def detect_day_first(connection: DuckDBPyConnection, file: RegistryFile, date_co
     if day_first_cell and month_first_cell:
         raise RegistryFormatError(
             file.path,
-            f'dates mix day first ("{day_first_cell}") and month first ("{month_first_cell}"); write them as YYYY-MM-DD',
+            f'dates mix day first ("{day_first_cell}") and month first ("{month_first_cell}"); use YYYY-MM-DD',
         )
     is_undecided = ambiguous_cell and not day_first_cell and not month_first_cell
     if is_undecided and not (file.format.has_day_first_dates and "-" in ambiguous_cell):
         raise RegistryFormatError(
-            file.path, f'the date "{ambiguous_cell}" is ambiguous (day or month first); write dates as YYYY-MM-DD'
+            file.path, f'the date "{ambiguous_cell}" is ambiguous (day or month first); use YYYY-MM-DD'
         )
     return month_first_cell is None

@@ -9,7 +9,7 @@ import zlib
 from dataclasses import dataclass
 from pathlib import Path
 
-from duckdb import DuckDBPyConnection
+from duckdb import CSVLineTerminator, DuckDBPyConnection
 
 from burjlens.pipeline.registry.errors import RegistryFormatError
 from burjlens.pipeline.registry.formats import FORMATS
@@ -26,8 +26,9 @@ class RegistryFile:
     path: Path
     is_gzip: bool
     format: RegistryFormat
-    header_line_number: int
+    header_row_number: int
     delimiter: str
+    is_crlf: bool
     column_names: list[str]
 
 
@@ -55,21 +56,26 @@ def verify_gzip(path: Path) -> None:
 
 
 def find_header(path: Path, is_gzip: bool) -> RegistryFile:
-    for line_number, line in enumerate(read_first_lines(path, is_gzip), start=1):
-        for delimiter in DELIMITERS:
-            column_names = [normalize_column_name(cell) for cell in next(csv.reader([line], delimiter=delimiter))]
+    lines = read_first_lines(path, is_gzip)
+    for delimiter in DELIMITERS:
+        # DuckDB skips rows, not lines, and a quoted title can span several lines.
+        reader = csv.reader(lines, delimiter=delimiter)
+        for row_number, cells in enumerate(reader, start=1):
+            column_names = [normalize_column_name(cell) for cell in cells]
             for registry_format in FORMATS:
                 if registry_format.signature_columns.issubset(column_names):
-                    return RegistryFile(path, is_gzip, registry_format, line_number, delimiter, column_names)
+                    is_crlf = lines[reader.line_num - 1].endswith("\r\n")
+                    return RegistryFile(path, is_gzip, registry_format, row_number, delimiter, is_crlf, column_names)
 
     signatures = "; ".join(" + ".join(sorted(registry_format.signature_columns)) for registry_format in FORMATS)
     raise RegistryFormatError(path, f"unrecognized format; expected a UTF-8 CSV header with one of: {signatures}")
 
 
 def read_first_lines(path: Path, is_gzip: bool) -> list[str]:
+    open_file = gzip.open if is_gzip else open
     try:
-        with gzip.open(path, "rt", encoding="utf-8-sig") if is_gzip else path.open(encoding="utf-8-sig") as stream:
-            return stream.read(HEADER_SEARCH_CHARACTERS).split("\n")
+        with open_file(path, "rt", encoding="utf-8-sig", newline="") as stream:
+            return io.StringIO(stream.read(HEADER_SEARCH_CHARACTERS), newline="").readlines()
     except UnicodeDecodeError as error:
         raise RegistryFormatError(path, 'not UTF-8 text; save the file as "CSV UTF-8"') from error
 
@@ -86,9 +92,11 @@ def create_cells_view(connection: DuckDBPyConnection, file: RegistryFile) -> Non
         compression="gzip" if file.is_gzip else "none",
         # DuckDB's detection reads a file with one short row as a single column, which hides the line at fault.
         auto_detect=False,
-        skiprows=file.header_line_number,
+        skiprows=file.header_row_number,
         header=False,
         delimiter=file.delimiter,
+        # Otherwise DuckDB would take a line break inside a quoted title for the line ending.
+        lineterminator=CSVLineTerminator.CARRIAGE_RETURN_LINE_FEED if file.is_crlf else None,
         quotechar='"',
         escapechar='"',
         columns={f"cell_{index}": "VARCHAR" for index in range(len(file.column_names))},
@@ -99,4 +107,6 @@ def create_cells_view(connection: DuckDBPyConnection, file: RegistryFile) -> Non
     cells = rows.project(
         ", ".join(f"{cell_names.get(name, 'NULL::VARCHAR')} AS {name}" for name in file.format.columns)
     )
-    cells.filter(" OR ".join(f"trim({name}) <> ''" for name in file.format.columns)).create_view("cells")
+    # Unlike OR, coalesce stops at the first cell that has text.
+    cell_texts = ", ".join(f"nullif(trim({name}), '')" for name in file.format.columns)
+    cells.filter(f"coalesce({cell_texts}) IS NOT NULL").create_view("cells")

@@ -1,3 +1,4 @@
+import os
 from collections.abc import Iterator
 from contextlib import contextmanager
 from pathlib import Path
@@ -14,22 +15,24 @@ from burjlens.pipeline.registry.files import inspect_file
 
 # DuckDB spills to the temporary directory above this limit.
 MEMORY_LIMIT = "1200MB"
+# Each thread needs its own buffers within MEMORY_LIMIT.
+DEFAULT_THREAD_COUNT = min(4, os.cpu_count() or 1)
 
 
 @contextmanager
-def read_registry(registry_directory: Path) -> Iterator[Registry]:
+def read_registry(registry_directory: Path, thread_count: int = DEFAULT_THREAD_COUNT) -> Iterator[Registry]:
     """Reads every file in `registry_directory` and its subdirectories, except those whose name starts with a dot."""
     paths = list_registry_files(registry_directory)
     if not paths:
         raise PipelineError(f"{registry_directory}: no registry files")
-    with open_database() as connection:
+    with open_database(thread_count) as connection:
         file_reports = load_records(connection, paths, registry_directory)
         yield Registry(connection, summaries.get_sources(connection), file_reports)
 
 
 def validate_registry_file(path: Path) -> FileReport:
     """Reads one file as a build would. A file without a usable record is an error."""
-    with open_database() as connection:
+    with open_database(DEFAULT_THREAD_COUNT) as connection:
         [report] = load_records(connection, [path], path.parent)
     if report.accepted_count == 0:
         counts = ", ".join(f"{reason}: {count}" for reason, count in report.exclusion_counts.items())
@@ -46,10 +49,12 @@ def list_registry_files(registry_directory: Path) -> list[Path]:
 
 
 @contextmanager
-def open_database() -> Iterator[DuckDBPyConnection]:
+def open_database(thread_count: int) -> Iterator[DuckDBPyConnection]:
     with (
         TemporaryDirectory(prefix="burjlens-registry-") as spill_directory,
-        duckdb.connect(config={"memory_limit": MEMORY_LIMIT, "temp_directory": spill_directory}) as connection,
+        duckdb.connect(
+            config={"memory_limit": MEMORY_LIMIT, "threads": thread_count, "temp_directory": spill_directory}
+        ) as connection,
     ):
         yield connection
 

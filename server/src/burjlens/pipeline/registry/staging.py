@@ -57,7 +57,9 @@ def stage_file(connection: DuckDBPyConnection, file: RegistryFile, file_index: i
     except (duckdb.InvalidInputException, duckdb.ConversionException) as error:
         raise RegistryFormatError(file.path, describe_read_error(error)) from error
     if row_count == 0:
-        raise RegistryFormatError(file.path, "no rows below the header")
+        raise RegistryFormatError(
+            file.path, "no rows below the header, or a title whose line ending (LF or CRLF) differs"
+        )
 
 
 def build_insert_statement(registry_format: RegistryFormat, file_index: int) -> str:
@@ -73,8 +75,10 @@ def build_insert_statement(registry_format: RegistryFormat, file_index: int) -> 
 
 
 def describe_read_error(error: duckdb.Error) -> str:
-    """Keeps the line number and the cause. The rest of DuckDB's message is the row, the full path and reader options."""
+    """Keeps the line number and the cause. DuckDB also prints the row, the full path and its options."""
     message = str(error).removeprefix("Invalid Input Error: ")
-    if match := re.match(r"CSV Error on Line: (\d+)\n.*\n([^\n]+)\n+Possible", message, re.DOTALL):
+    if match := re.match(r"CSV Error on Line: (\d+)\n.*?([^\n]+)\n+Possible", message, re.DOTALL):
         return f"line {match[1]} is truncated or malformed: {match[2]}"
+    if "state machine reached an invalid state" in message:
+        return "malformed CSV, such as a mix of LF and CRLF line endings; save the file again with one kind"
     return message.splitlines()[0]

@@ -23,8 +23,8 @@ AJMAN_SALES = RegistryFormat(
         "record_type": "'sale'",
         # The middle of the quarter.
         "date": r"""CASE
-            WHEN regexp_full_match(quarter, '(q|quarter)? ?[1-4]')
-                THEN try(make_date(year::INTEGER, 3 * quarter[-1]::INTEGER - 1, 15))
+            WHEN regexp_full_match(quarter, '(q|quarter)? ?[1-4](\.0+)?')
+                THEN try(make_date(year::INTEGER, 3 * regexp_extract(quarter, '[1-4]')::INTEGER - 1, 15))
             ELSE raise_invalid_value('quarter', quarter, '1 to 4, or Q1 to Q4')
         END""",
         "area": "district_english",
