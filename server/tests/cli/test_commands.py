@@ -1,6 +1,7 @@
 import json
 import subprocess
 import sys
+from datetime import date
 from unittest.mock import Mock
 
 import pytest
@@ -9,6 +10,7 @@ from typer.testing import CliRunner
 
 from burjlens import cli
 from burjlens.app import create_api
+from burjlens.pipeline import backtest
 from tests.snapshots.builds import get_published_id, write_build
 
 
@@ -77,6 +79,14 @@ def test_build_names_an_unrecognized_file_and_needs_no_database(run_command, set
     result = run_command("snapshot", "build", "--output-directory", tmp_path / "build", DATABASE_URL=None)
 
     assert "notes.csv" in get_error_line(result)
+
+
+def test_backtest_passes_each_cutoff_as_a_date(run_command, monkeypatch):
+    monkeypatch.setattr(backtest, "run_backtest", Mock())
+
+    run_command("snapshot", "backtest", "--cutoff", "2026-02-01", "--cutoff", "2026-05-01")
+
+    assert backtest.run_backtest.call_args.args[2] == [date(2026, 2, 1), date(2026, 5, 1)]
 
 
 def test_names_missing_and_invalid_settings_without_their_values(run_command):

@@ -1,9 +1,10 @@
+from datetime import datetime
 from pathlib import Path
 from typing import Annotated
 
 import typer
 
-from burjlens.cli.console import report_errors, show_progress
+from burjlens.cli.console import print_status, report_errors, show_progress
 
 app = typer.Typer(help="Build, publish and evaluate price snapshots.", no_args_is_help=True)
 
@@ -46,3 +47,21 @@ def run_publish(
         report_progress(f"Publishing {build_directory}")
         published = publish_build(engine, build_directory, settings.data_directory, force=force)
         report_progress(f"Published {published.describe_contents()}")
+
+
+@app.command("backtest")
+@report_errors()
+def evaluate_estimates(
+    data_directory: InputDataDirectory,
+    plot_path: Annotated[Path, typer.Option(dir_okay=False, help="Receives the plot.")] = Path("backtest.png"),
+    cutoffs: Annotated[
+        list[datetime] | None,
+        typer.Option("--cutoff", formats=["%Y-%m-%d"], help="Replaces the default cutoffs. Can be repeated."),
+    ] = None,
+) -> None:
+    """Predict past deals from the records before each cutoff, print the error table and draw its plot."""
+    from burjlens.pipeline.backtest import run_backtest
+
+    print_status(f"Reading {data_directory} and estimating prices at each cutoff")
+    run_backtest(data_directory, plot_path, [cutoff.date() for cutoff in cutoffs or []])
+    print_status(f"Wrote {plot_path}")

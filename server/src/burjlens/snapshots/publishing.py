@@ -15,8 +15,8 @@ from burjlens.snapshots.history import replace_history
 from burjlens.snapshots.models import PublishedSnapshot
 from burjlens.snapshots.outline_store import OutlineStore
 
-# Quality 11 takes three times as long for a body that is 5% smaller.
-BROTLI_QUALITY = 10
+# Quality 10 takes over ten times as long, for a body that is a sixth smaller.
+BROTLI_QUALITY = 9
 
 
 class BuildRejectedError(PipelineError):
