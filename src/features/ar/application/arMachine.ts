@@ -4,10 +4,10 @@ import {
   cancel,
   fromCallback,
   fromPromise,
+  matchesState,
   raise,
   setup,
-  type SnapshotFrom,
-  stateIn,
+  type StateValue,
 } from 'xstate';
 
 import type { CrashReporter, LocationPermission, LocationService, Position } from '../../../shared/device';
