@@ -1,5 +1,5 @@
-import type { AccountAdapters } from '../src/features/account';
-import { eventStreams } from '../src/features/account/infrastructure/eventStreams';
+import type { AccountAdapters } from '../../src/features/account';
+import { eventStreams } from '../../src/features/account/infrastructure/eventStreams';
 
 const SECRET_KEY = 'keychain';
 
