@@ -56,10 +56,10 @@ ORDER BY emirate, record_type, area, name, bedroom_count
 class Method(StrEnum):
     """A way to predict a case. The values are the report's labels."""
 
-    AREA_MEDIAN = "Area's 12-month median"
-    OWN_MEDIAN = "Building's 12-month median"
-    TIME_ADJUSTED_MEDIAN = "Time-adjusted median"
-    ESTIMATE = "BurjLens estimate"
+    AREA_MEDIAN = "Area median"
+    OWN_MEDIAN = "Own median"
+    TIME_ADJUSTED_MEDIAN = "Time adjusted"
+    ESTIMATE = "Estimate"
 
 
 BASELINE_METHODS = (Method.AREA_MEDIAN, Method.OWN_MEDIAN, Method.TIME_ADJUSTED_MEDIAN)

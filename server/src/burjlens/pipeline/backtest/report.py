@@ -26,7 +26,8 @@ def create_table(result: BacktestResult) -> Table:
         Column("Cases", no_wrap=True),
         *(Column(header, justify="right") for header in ["Count", *Method, "Deals in range"]),
         title="Median absolute error of the next three months' median",
-        caption=f"Cases without an estimate: {result.unestimated_count:,}",
+        caption="The baselines are medians of the previous 12 months. "
+        f"Cases without an estimate: {result.unestimated_count:,}.",
         box=box.SIMPLE_HEAD,
         pad_edge=False,
         collapse_padding=True,
@@ -34,11 +35,11 @@ def create_table(result: BacktestResult) -> Table:
     for record_type, label in RECORD_TYPE_LABELS.items():
         predictions = [item for item in result.predictions if item.case.record_type is record_type]
         own_predictions = [item for item in predictions if not item.is_area_fallback]
-        _add_row(table, label, own_predictions)
+        _add_row(table, f"{label}, own records", own_predictions)
         for cutoff in sorted({item.case.cutoff for item in own_predictions}):
             _add_row(table, f"  {cutoff}", [item for item in own_predictions if item.case.cutoff == cutoff])
-        _add_row(table, "Area fallbacks", [item for item in predictions if item.is_area_fallback])
-        _add_row(table, "Both together", predictions)
+        _add_row(table, f"{label}, area fallback", [item for item in predictions if item.is_area_fallback])
+        _add_row(table, f"{label}, all", predictions)
         table.add_section()
     return table
 
