@@ -22,7 +22,8 @@ router = APIRouter(tags=["entitlements"], lifespan=manage_store_clients)
 
 @router.get("/entitlement")
 def get_entitlement(account: CurrentAccount, session: DatabaseSession) -> EntitlementResponse:
-    return service.get_entitlement(session, account.id)
+    with session.begin():
+        return service.get_entitlement(session, account.id)
 
 
 @router.post("/purchases/apple")
@@ -31,9 +32,9 @@ def submit_apple_purchase(
 ) -> EntitlementResponse:
     """Verifies a signed transaction, and moves its subscription to the caller's account."""
     state = service.require_known_product(app_store.verify_transaction(body.signed_transaction))
-    service.record_purchase(session, state, account.id)
-    session.commit()
-    return service.get_entitlement(session, account.id)
+    with session.begin():
+        service.record_purchase(session, state, account.id)
+        return service.get_entitlement(session, account.id)
 
 
 @router.post("/purchases/google")
@@ -50,7 +51,8 @@ def submit_google_purchase(
     purchase = play_service.sync_purchase(session, play_store, body.purchase_token, account.id)
     if purchase.needs_acknowledgement:
         background_tasks.add_task(play_service.acknowledge_purchase, request.app.state.engine, play_store, purchase.id)
-    return service.get_entitlement(session, account.id)
+    with session.begin():
+        return service.get_entitlement(session, account.id)
 
 
 @router.post("/notifications/apple", status_code=204)
