@@ -1,0 +1,95 @@
+import type { Unsubscribe } from '../../../shared/di';
+import type { Spec, StorePurchase } from '../../../specs/NativeStoreBilling';
+import { BillingError, type BillingService, type VerifiableEntitlement } from '../application/BillingService';
+import type { Store } from '../domain/entitlement';
+import type { Offer } from '../domain/offers';
+import { comparePlans, isPlanId, PLAN_IDS, type PlanId, PRODUCTS } from '../domain/plans';
+
+/** Play Billing reports no expiry, so its answer is trusted for this long when the store cannot be asked again. */
+const PLAY_ENTITLEMENT_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+
+type KnownPurchase = StorePurchase & { productId: PlanId };
+
+function getErrorCode(error: unknown): unknown {
+  return error instanceof Error && 'code' in error ? error.code : undefined;
+}
+
+function throwBillingError(error: unknown): never {
+  const code = getErrorCode(error);
+  throw new BillingError(code === 'cancelled' || code === 'offline' ? code : 'refused', String(error));
+}
+
+/** The paid purchase of the highest plan. */
+function selectBestPurchase(purchases: StorePurchase[]): KnownPurchase | undefined {
+  return purchases
+    .filter((purchase): purchase is KnownPurchase => !purchase.isPending && isPlanId(purchase.productId))
+    .sort((first, second) => comparePlans(PRODUCTS[second.productId].plan, PRODUCTS[first.productId].plan))[0];
+}
+
+export class StoreBillingService implements BillingService {
+  constructor(
+    readonly store: Store,
+    private readonly nativeModule: Spec,
+  ) {}
+
+  async getOffers(): Promise<Offer[]> {
+    const products = await this.nativeModule.getProducts(PLAN_IDS).catch(throwBillingError);
+    return products.flatMap(({ id, displayPrice, price }) => (isPlanId(id) ? { planId: id, displayPrice, price } : []));
+  }
+
+  async purchase(planId: PlanId): Promise<VerifiableEntitlement | 'pending'> {
+    const purchases = await this.requestPurchase(planId).catch(throwBillingError);
+    return this.deliverPurchases(purchases) ?? 'pending';
+  }
+
+  async restore(): Promise<VerifiableEntitlement | null> {
+    await this.nativeModule.syncPurchases().catch(throwBillingError);
+    return this.currentEntitlement();
+  }
+
+  async currentEntitlement(): Promise<VerifiableEntitlement | null> {
+    return this.deliverPurchases(await this.nativeModule.getPurchases().catch(throwBillingError));
+  }
+
+  subscribeToEntitlementChanges(listener: () => void): Unsubscribe {
+    const subscription = this.nativeModule.onPurchasesChanged(() => listener());
+    this.nativeModule.observePurchases();
+    return () => subscription.remove();
+  }
+
+  private async requestPurchase(planId: PlanId): Promise<StorePurchase[]> {
+    const ownedPurchases = await this.nativeModule.getPurchases();
+    // Without the purchase to replace, Google Play would bill both subscriptions.
+    const replaced = selectBestPurchase(ownedPurchases.filter(({ productId }) => productId !== planId));
+    try {
+      return await this.nativeModule.purchase(planId, replaced?.productId ?? null, replaced?.proof ?? null);
+    } catch (error) {
+      // It was bought on another device, or an earlier payment for it is still pending.
+      const purchases = getErrorCode(error) === 'already_owned' ? await this.nativeModule.getPurchases() : [];
+      const matchingPurchases = purchases.filter(({ productId }) => productId === planId);
+      if (matchingPurchases.length === 0) {
+        throw error;
+      }
+      return matchingPurchases;
+    }
+  }
+
+  private deliverPurchases(purchases: StorePurchase[]): VerifiableEntitlement | null {
+    // The store keeps listing a purchase that failed to finish, so the next query retries it.
+    this.finishPurchases().catch(() => {});
+    const purchase = selectBestPurchase(purchases);
+    if (!purchase) {
+      return null;
+    }
+    const expiresAt = new Date(purchase.expiresAtMs ?? Date.now() + PLAY_ENTITLEMENT_LIFETIME_MS).toISOString();
+    return {
+      entitlement: { ...PRODUCTS[purchase.productId], expiresAt, source: 'STORE', store: this.store },
+      proof: purchase.proof,
+    };
+  }
+
+  private async finishPurchases(): Promise<void> {
+    const purchaseIds = await this.nativeModule.getUnfinishedPurchaseIds();
+    await Promise.all(purchaseIds.map(purchaseId => this.nativeModule.finishPurchase(purchaseId)));
+  }
+}
