@@ -73,6 +73,10 @@ class SnapshotCache:
             await asyncio.wait([self._recheck_task], timeout=max(0, self._checked_at + RECHECK_WAIT_SECONDS - now))
         return self._snapshot
 
+    async def wait_for_recheck(self) -> None:
+        if self._recheck_task is not None:
+            await self._recheck_task
+
     async def _recheck(self) -> None:
         try:
             await asyncio.to_thread(self._load_if_changed)

@@ -25,6 +25,8 @@ TileIndex = Annotated[int, Path(ge=0, lt=2**OUTLINE_TILE_ZOOM)]
 async def manage_snapshot_cache(app: FastAPI) -> AsyncIterator[None]:
     app.state.snapshot_cache = SnapshotCache(app.state.engine)
     yield
+    # A running recheck must return its connection before the engine is disposed.
+    await app.state.snapshot_cache.wait_for_recheck()
 
 
 class DirectRoute(APIRoute):
