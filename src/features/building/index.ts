@@ -1,3 +1,1 @@
-export function BuildingScreen(): null {
-  return null;
-}
+export { BuildingScreen } from './screens/BuildingScreen';
