@@ -1,2 +1,4 @@
 export * from './coordinates';
 export * from './mercator';
+export * from './ring';
+export * from './uaeBoundary';

@@ -2,7 +2,8 @@ import type { Unsubscribe } from '../../../shared/di';
 import { findAnchors, type LabelArea, type ViewGeometry } from '../domain/anchors';
 import { clampValue, normalizeBearing, wrapAngle } from '../domain/angles';
 import { DEMO_INITIAL_POSE, removeRoll, turnDemoPose } from '../domain/demo';
-import { getLabelCapacity, type LabelLayout, layOutLabels, selectAnchors } from '../domain/labelLayout';
+import { type LabelLayout, moveLabels } from '../domain/labelLayout';
+import { selectLabels } from '../domain/labelSelection';
 import type { Pose } from '../domain/orientation';
 import { createPoseFilter, type PoseFilter } from '../domain/poseFilter';
 import {
@@ -44,6 +45,7 @@ export class ViewTracker {
   private settings: TrackerSettings | null = null;
   private devicePose: Pose | null;
   private frame: Frame | null = null;
+  private labelledTargets: Target[] = [];
   private alignmentDeg = 0;
   private readonly cardWidths = new Map<string, number>();
   private readonly listeners = new Set<(frame: Frame) => void>();
@@ -61,7 +63,10 @@ export class ViewTracker {
     return () => this.listeners.delete(listener);
   }
 
+  /** Labels keep their rows unless `area` changes. */
   configure(settings: TrackerSettings): void {
+    const keptLayout = settings.area === this.settings?.area ? this.frame?.layout : undefined;
+    this.labelledTargets = settings.targets.filter(target => keptLayout?.has(target.buildingId));
     this.settings = settings;
     this.updateFrame();
   }
@@ -112,18 +117,25 @@ export class ViewTracker {
     this.updateFrame();
   }
 
-  /** Returns null until the first frame. */
-  summarizeView(): ViewSummary | null {
+  /** Adds and removes labels, which frames only move. Returns null until there is a pose. */
+  refreshLabels(): ViewSummary | null {
     if (!this.settings || !this.frame) {
       return null;
     }
-    const { view, layout } = this.frame;
+    const { targets, shouldShowOccluded } = this.settings;
+    const { view } = this.frame;
+    const candidates = shouldShowOccluded ? targets : targets.filter(target => !target.isOccluded);
+    const anchors = findAnchors(candidates, view, this.frame.layout);
+    const layout = selectLabels(this.frame.layout, anchors, this.cardWidths, view);
+    this.labelledTargets = candidates.filter(target => layout.has(target.buildingId));
+    this.publishFrame({ ...this.frame, layout });
+
     const halfAngleDeg = getHorizontalFieldOfViewDeg(view.viewport) / 2;
-    const inView = this.settings.targets.filter(
+    const inView = targets.filter(
       ({ buildingId, bearingDeg }) =>
         layout.has(buildingId) || Math.abs(wrapAngle(bearingDeg - view.pose.headingDeg)) <= halfAngleDeg,
     );
-    return { inView, labelled: inView.filter(target => layout.has(target.buildingId)) };
+    return { inView, labelled: this.labelledTargets };
   }
 
   private convertToDegrees(points: number): number {
@@ -140,14 +152,16 @@ export class ViewTracker {
     if (!settings || !devicePose) {
       return;
     }
-    const { targets, viewport, area, shouldShowOccluded } = settings;
+    const { viewport, area } = settings;
     const pose = { ...devicePose, headingDeg: normalizeBearing(devicePose.headingDeg + this.alignmentDeg) };
     const project = (this.isDemo ? createPanoramaProjector : createPerspectiveProjector)(pose, viewport);
     const view = { pose, project, viewport, area };
-    const previousLayout = this.frame?.layout ?? new Map();
-    const candidates = shouldShowOccluded ? targets : targets.filter(target => !target.isOccluded);
-    const anchors = selectAnchors(findAnchors(candidates, view, previousLayout), getLabelCapacity(area));
-    const frame = { devicePose, view, layout: layOutLabels(anchors, previousLayout, this.cardWidths, view) };
+    const layout = this.frame?.layout ?? new Map();
+    const anchors = findAnchors(this.labelledTargets, view, layout);
+    this.publishFrame({ devicePose, view, layout: moveLabels(layout, anchors, this.cardWidths, view) });
+  }
+
+  private publishFrame(frame: Frame): void {
     this.frame = frame;
     this.listeners.forEach(listener => listener(frame));
   }

@@ -11,10 +11,9 @@ import {
 } from 'xstate';
 
 import type { CrashReporter, LocationPermission, LocationService, Position } from '../../../shared/device';
-import type { Coordinate } from '../../../shared/geo';
+import { type Coordinate, isInsideUae } from '../../../shared/geo';
 import { type CompassQuality, rateCompass } from '../domain/compassQuality';
 import { createLocalPlane, getDistanceM } from '../domain/localPlane';
-import { isInsideUae } from '../domain/uaeBoundary';
 import type { CameraPermission, CameraService, MotionSensors } from './ports';
 
 const MAX_POSITION_ERROR_M = 150;

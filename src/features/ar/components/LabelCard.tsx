@@ -12,7 +12,7 @@ import { getLabelScale } from '../domain/labelLayout';
 import type { Target } from '../domain/scene';
 import { useFormatDistance } from '../hooks/useFormatDistance';
 
-/** At the default text size. A card is at most 47 pt tall, and grows with the text up to `MAX_LABEL_FONT_SCALE`. */
+/** At the default text size. A card is at most 46 pt tall, and grows with the text up to `MAX_LABEL_FONT_SCALE`. */
 export const LABEL_ROW_HEIGHT = 50;
 export const MAX_LABEL_FONT_SCALE = 1.3;
 const MAX_NAME_WIDTH = 180;
@@ -52,15 +52,15 @@ export const LabelCard = memo(function LabelCardView(props: { target: Target; it
         >
           <View className="flex-row items-center gap-1" style={{ maxWidth: MAX_NAME_WIDTH * scale }}>
             {isOccluded && <Icon icon={EyeOff} size={12} color="textSecondary" />}
-            <AppText {...textProps} weight="SemiBold" className="shrink" style={createTextStyle(13, 18, scale)}>
+            <AppText {...textProps} weight="SemiBold" className="shrink" style={createTextStyle(12.5, 17, scale)}>
               {name}
             </AppText>
           </View>
           <View className="flex-row items-baseline gap-1">
-            <AppText {...textProps} weight="Bold" color="brand" style={createTextStyle(17, 21, scale)}>
+            <AppText {...textProps} weight="Bold" color="brand" style={createTextStyle(16.5, 21, scale)}>
               {text.formatPrice(figures, priceMode)}
             </AppText>
-            <AppText {...textProps} weight="Medium" color="textSecondary" style={createTextStyle(11, 15, scale)}>
+            <AppText {...textProps} weight="Medium" color="textSecondary" style={createTextStyle(10.5, 15, scale)}>
               {figures && `${text.getBedroomName(figures)} · ${distance}`}
             </AppText>
           </View>

@@ -41,7 +41,6 @@ export const Radar = memo(function RadarView({ tracker, targets, fieldOfViewDeg 
   const headingDeg = useFrameValue(tracker, selectHeadingDeg, 0);
   const style = useAnimatedStyle(() => ({ transform: [{ rotate: `${-headingDeg.get().toFixed(2)}deg` }] }));
   const [left, right] = [-1, 1].map(side => formatPolar((side * fieldOfViewDeg) / 2, RADIUS));
-  const dotProps = { strokeWidth: 2.2, strokeLinecap: 'round' } as const;
   return (
     <View aria-hidden testID="ar-radar">
       <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX}>
@@ -51,8 +50,18 @@ export const Radar = memo(function RadarView({ tracker, targets, fieldOfViewDeg 
       </Svg>
       <Animated.View style={[StyleSheet.absoluteFill, style]}>
         <Svg width={SIZE} height={SIZE} viewBox={VIEW_BOX}>
-          <Path d={formatDots(targets.filter(target => target.isOccluded))} stroke="#64748b" {...dotProps} />
-          <Path d={formatDots(targets.filter(target => !target.isOccluded))} stroke="#dbeafe" {...dotProps} />
+          <Path
+            d={formatDots(targets.filter(target => target.isOccluded))}
+            stroke="#64748b"
+            strokeWidth={1.3}
+            strokeLinecap="round"
+          />
+          <Path
+            d={formatDots(targets.filter(target => !target.isOccluded))}
+            stroke="#dbeafe"
+            strokeWidth={2}
+            strokeLinecap="round"
+          />
           <Path d={NORTH_MARK_PATH} fill={colors.dangerText} />
           <Circle r={3.5} fill={colors.onFill} stroke={colors.brandFill} strokeWidth={1.5} />
         </Svg>

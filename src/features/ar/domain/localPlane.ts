@@ -1,16 +1,11 @@
-import type { Coordinate } from '../../../shared/geo';
+import type { Coordinate, LocalPoint } from '../../../shared/geo';
 import { computeAngleDeg, normalizeBearing, RADIANS_PER_DEGREE } from './angles';
 
 const WGS84_SEMI_MAJOR_AXIS_M = 6_378_137;
 const WGS84_ECCENTRICITY_SQUARED = 0.00669437999014;
 const EYE_HEIGHT_M = 1.6;
 
-/** Metres from the observer. */
-export interface LocalPoint {
-  east: number;
-  north: number;
-}
-
+/** Returns metres from the observer. */
 export type LocalPlane = (lat: number, lon: number) => LocalPoint;
 
 /** The plane tangent to the WGS84 ellipsoid at `origin`. Within 1.5 km, its directions are right to 0.01°. */
@@ -38,18 +33,4 @@ export function getElevationDeg(heightM: number, distanceM: number): number {
 
 export function getHeightM(elevationDeg: number, distanceM: number): number {
   return EYE_HEIGHT_M + distanceM * Math.tan(elevationDeg * RADIANS_PER_DEGREE);
-}
-
-/** The even-odd rule. */
-export function isOriginInRing(ring: LocalPoint[]): boolean {
-  let isInside = false;
-  let start = ring[ring.length - 1];
-  for (const end of ring) {
-    const isCrossingAxis = start.north > 0 !== end.north > 0;
-    if (isCrossingAxis && start.east - (start.north * (end.east - start.east)) / (end.north - start.north) > 0) {
-      isInside = !isInside;
-    }
-    start = end;
-  }
-  return isInside;
 }

@@ -1,13 +1,7 @@
-import type { Coordinate } from '../../../shared/geo';
+import { groupBy } from '../../../shared/collections';
+import type { Coordinate, LocalPoint } from '../../../shared/geo';
 import { wrapAngle } from './angles';
-import {
-  createLocalPlane,
-  getBearingDeg,
-  getDistanceM,
-  getElevationDeg,
-  type LocalPlane,
-  type LocalPoint,
-} from './localPlane';
+import { createLocalPlane, getBearingDeg, getDistanceM, getElevationDeg, type LocalPlane } from './localPlane';
 import {
   findVisibleSpans,
   getAreaSquareDeg,
@@ -127,4 +121,18 @@ export function buildScene(observer: Coordinate, buildings: SceneBuilding[], out
     .map(({ building, center }) => createTarget(building, center, spansById.get(building.id) ?? []))
     .sort((first, second) => first.distanceM - second.distanceM);
   return { targets, spansByColumn };
+}
+
+function isMoreProminent(target: Target, other: Target): boolean {
+  return target.isOccluded === other.isOccluded ? target.maxElevationDeg > other.maxElevationDeg : other.isOccluded;
+}
+
+/** Keeps the most prominent of the targets that share a key, as a tower and its podium can share a name. */
+export function removeDuplicateTargets(targets: Target[], getKey: (target: Target) => string): Target[] {
+  const keptTargets = new Set(
+    [...groupBy(targets, getKey).values()].map(group =>
+      group.reduce((best, target) => (isMoreProminent(target, best) ? target : best)),
+    ),
+  );
+  return targets.filter(target => keptTargets.has(target));
 }

@@ -1,4 +1,4 @@
-import { RADIANS_PER_DEGREE } from './angles';
+import { clampValue, RADIANS_PER_DEGREE } from './angles';
 import { getDistanceM, getElevationDeg, getHeightM } from './localPlane';
 import { formatPolyline, type Projector, type ScreenPoint } from './projection';
 import { COLUMN_COUNT, COLUMN_WIDTH_DEG, groupSpansByPrism, type VisibleSpan } from './visibility';
@@ -7,8 +7,12 @@ export const SHADE_COUNT = 5;
 const SUNSET_BEARING_DEG = 265;
 const FLOOR_HEIGHT_M = 3.8;
 const WINDOW_WIDTH_M = 3.4;
-/** Floors are merged until their lines are this far apart. */
+// Far floors are merged and near ones divided, so that every facade has a visible texture.
 const MIN_FLOOR_SPACING_DEG = 0.4;
+const MAX_FLOOR_SPACING_DEG = 1.3;
+const MAX_WINDOW_WIDTH_DEG = 0.8;
+/** Bounds the number of floors that are drawn on a tower next to the observer. */
+const MIN_DRAWN_DISTANCE_M = 30;
 const LIT_WINDOW_SHARE = 0.1;
 /** A straight roofline is a curve in a panorama, so a long wall is drawn in sections. */
 const MAX_SECTION_COLUMN_COUNT = 25;
@@ -63,10 +67,13 @@ export function hashCell(column: number, row: number): number {
 
 function createBuildingShape(spans: VisibleSpan[], project: Projector): BuildingShape {
   const { id, ring, heightM } = spans[0].wall.prism;
-  const distanceM = Math.min(...ring.map(getDistanceM));
+  const distanceM = Math.max(Math.min(...ring.map(getDistanceM)), MIN_DRAWN_DISTANCE_M);
   const metersPerDegree = distanceM * RADIANS_PER_DEGREE;
-  const floorSpacingM = Math.max(FLOOR_HEIGHT_M, MIN_FLOOR_SPACING_DEG * metersPerDegree);
-  const windowColumnCount = Math.ceil(WINDOW_WIDTH_M / metersPerDegree / COLUMN_WIDTH_DEG);
+  const floorSpacingM =
+    metersPerDegree * clampValue(FLOOR_HEIGHT_M / metersPerDegree, MIN_FLOOR_SPACING_DEG, MAX_FLOOR_SPACING_DEG);
+  const windowColumnCount = Math.ceil(
+    Math.min(WINDOW_WIDTH_M / metersPerDegree, MAX_WINDOW_WIDTH_DEG) / COLUMN_WIDTH_DEG,
+  );
   const wallPathsByShade = Array.from({ length: SHADE_COUNT }, () => '');
   let floorsPath = '';
   let litWindowsPath = '';

@@ -1,6 +1,7 @@
 import { groupBy } from '../../../shared/collections';
+import { isOriginInRing, type LocalPoint } from '../../../shared/geo';
 import { RADIANS_PER_DEGREE } from './angles';
-import { getBearingDeg, getElevationDeg, isOriginInRing, type LocalPoint } from './localPlane';
+import { getBearingDeg, getElevationDeg } from './localPlane';
 
 /** The horizon is divided into columns, and one ray is cast through the middle of each. */
 export const COLUMN_COUNT = 1800;

@@ -36,9 +36,10 @@ export function useLabelView({ tracker, targets, viewport, rowHeight, isActive }
   // An estimate, until the space between the controls is measured.
   const [{ top, bottom }, setBounds] = useState({ top: 0.14 * viewport.height, bottom: 0.76 * viewport.height });
 
+  const area = useMemo(() => ({ top, bottom, rowHeight }), [top, bottom, rowHeight]);
   const settings = useMemo(
-    () => ({ targets, viewport, area: { top, bottom, rowHeight }, shouldShowOccluded }),
-    [targets, viewport, top, bottom, rowHeight, shouldShowOccluded],
+    () => ({ targets, viewport, area, shouldShowOccluded }),
+    [targets, viewport, area, shouldShowOccluded],
   );
   const summary = useViewSummary(tracker, settings, isActive);
 

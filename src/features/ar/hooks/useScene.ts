@@ -3,7 +3,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { type Coordinate, getBoundsAround, isInBounds } from '../../../shared/geo';
 import { priceBuilding, type PricedBuilding, useCatalog, useOutlines } from '../../catalog';
 import { usePriceSelection } from '../../settings';
-import { buildScene, MAX_LABEL_DISTANCE_M, type Scene, type Target } from '../domain/scene';
+import { buildScene, MAX_LABEL_DISTANCE_M, removeDuplicateTargets, type Scene, type Target } from '../domain/scene';
 
 const OUTLINE_TIMEOUT_MS = 3000;
 
@@ -48,7 +48,10 @@ export function useScene(observer: Coordinate | null): PricedScene | null {
       .map(building => priceBuilding(catalog, building, selection))
       .filter(({ amountAed }) => amountAed !== null);
     const pricedBuildingsById = new Map(pricedBuildings.map(item => [item.building.id, item]));
-    const targets = scene.targets.filter(target => pricedBuildingsById.has(target.buildingId));
+    const targets = removeDuplicateTargets(
+      scene.targets.filter(target => pricedBuildingsById.has(target.buildingId)),
+      ({ buildingId }) => catalog.getBuilding(buildingId)?.name ?? buildingId,
+    );
     return { scene, targets, pricedBuildingsById };
   }, [scene, buildings, catalog, selection]);
 }

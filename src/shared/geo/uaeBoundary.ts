@@ -1,5 +1,5 @@
-import type { Coordinate } from '../../../shared/geo';
-import { isOriginInRing } from './localPlane';
+import type { Coordinate } from './coordinates';
+import { isOriginInRing } from './ring';
 
 type Ring = [lat: number, lon: number][];
 
