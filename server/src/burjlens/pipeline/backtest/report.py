@@ -26,8 +26,7 @@ def create_table(result: BacktestResult) -> Table:
         Column("Cases", no_wrap=True),
         *(Column(header, justify="right") for header in ["Count", *Method, "Deals in range"]),
         title="Median absolute error of the next three months' median",
-        caption="The baselines are medians of the previous 12 months. "
-        f"Cases without an estimate: {result.unestimated_count:,}.",
+        caption=f"Baselines use the previous 12 months. Cases without an estimate: {result.unestimated_count:,}.",
         box=box.SIMPLE_HEAD,
         pad_edge=False,
         collapse_padding=True,

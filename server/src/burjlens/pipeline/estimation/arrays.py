@@ -5,7 +5,7 @@ from numpy.typing import NDArray
 
 BoolArray = NDArray[np.bool_]
 FloatArray = NDArray[np.float64]
-IntArray = NDArray[np.int64]
+IntArray = NDArray[np.signedinteger]
 
 
 def compute_trimmed_mean(values: FloatArray, weights: FloatArray, trim_fraction: float) -> float:

@@ -13,7 +13,6 @@ from burjlens.pipeline.estimation.scopes import Selection
 from burjlens.snapshots.schemas import AggregationLevel, Emirate
 
 BEDROOM_COUNTS = (0, 1, 2, 3)
-LOADED_DAYS = 5 * 366
 
 # Both queries sort by name first, so that each name's rows are contiguous. The rest makes the order deterministic.
 _MARKET_RECORDS = """
@@ -23,8 +22,8 @@ WHERE emirate = $emirate AND record_type = $record_type AND date BETWEEN $first_
 """
 _SELECT_NAMES = f"SELECT area, project, building, count(*) {_MARKET_RECORDS} GROUP BY ALL ORDER BY ALL"
 _SELECT_DEALS = f"""
-SELECT $as_of - date AS age_days, bedroom_count::BIGINT AS bedroom_count, coalesce(size_sqm, 'nan') AS size_sqm,
-    amount_aed, is_off_plan, is_average, coalesce(record_count, 1)::BIGINT AS record_count,
+SELECT ($as_of - date)::INTEGER AS age_days, bedroom_count, coalesce(size_sqm, 'nan') AS size_sqm,
+    amount_aed, is_off_plan, is_average, coalesce(record_count, 1) AS record_count,
     record_count IS NULL AS is_count_unknown
 {_MARKET_RECORDS}
 ORDER BY area, project, building, 1, 2, 3, 4, 5, 6, 7, 8
@@ -74,19 +73,21 @@ def find_newest_date(connection: DuckDBPyConnection) -> date | None:
     return newest_date
 
 
-def load_deals(connection: DuckDBPyConnection, emirate: Emirate, record_type: RecordType, as_of: date) -> Deals:
-    """Reads no record dated after `as_of`. This is the estimator's only query, so the backtest cannot leak."""
+def load_deals(
+    connection: DuckDBPyConnection, emirate: Emirate, record_type: RecordType, as_of: date, day_count: int
+) -> Deals:
+    """Reads the `day_count` days up to `as_of`. The estimator has no other input, so the backtest cannot leak."""
     parameters = {
         "emirate": emirate.value,
         "record_type": record_type.value,
-        "first_date": as_of - timedelta(days=LOADED_DAYS),
+        "first_date": as_of - timedelta(days=day_count),
         "as_of": as_of,
     }
     names = connection.execute(_SELECT_NAMES, parameters).fetchall()
     columns = connection.execute(_SELECT_DEALS, parameters).fetchnumpy()
 
     area_ids: dict[str, int] = {}
-    area_id = np.empty(len(columns["amount_aed"]), np.int64)
+    area_id = np.empty(len(columns["amount_aed"]), np.int32)
     name_id = np.empty_like(area_id)
     row_ranges: dict[NameKey, list[range]] = defaultdict(list)
     start = 0

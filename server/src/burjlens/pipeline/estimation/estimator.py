@@ -7,6 +7,7 @@ from datetime import date
 import numpy as np
 from duckdb import DuckDBPyConnection
 
+from burjlens.pipeline.estimation.comparables import COMPARABLE_DAYS
 from burjlens.pipeline.estimation.deals import RecordType, load_deals
 from burjlens.pipeline.estimation.market import Market, Sample
 from burjlens.pipeline.estimation.scopes import OWN_LEVELS, Scope
@@ -16,6 +17,8 @@ MIN_SAMPLE_SIZES = {AggregationLevel.BUILDING: 3, AggregationLevel.PROJECT: 3, A
 MAX_NEWEST_AGE_DAYS = 365
 # With this many records and none of a bedroom count, a building is taken not to have such apartments.
 MIN_UNIT_MIX_SAMPLE_SIZE = 10
+# Off-plan sales from years before completion still tell a building's bedroom counts and sizes.
+UNIT_MIX_DAYS = 5 * 366
 
 # The wider level's premium counts as this many deals of the narrower one.
 PRIOR_SAMPLE_SIZE = 2
@@ -43,8 +46,8 @@ class Estimator:
     """Estimates within one emirate, from the records up to and including `as_of`."""
 
     def __init__(self, connection: DuckDBPyConnection, emirate: Emirate, as_of: date) -> None:
-        rents = Market(load_deals(connection, emirate, RecordType.RENT, as_of))
-        sales = Market(load_deals(connection, emirate, RecordType.SALE, as_of))
+        rents = Market(load_deals(connection, emirate, RecordType.RENT, as_of, COMPARABLE_DAYS))
+        sales = Market(load_deals(connection, emirate, RecordType.SALE, as_of, UNIT_MIX_DAYS))
         self._markets = {RecordType.RENT: (rents, sales), RecordType.SALE: (sales, rents)}
 
     def estimate_amount(self, scope: Scope, record_type: RecordType, bedroom_count: int) -> Estimate | None:

@@ -24,6 +24,7 @@ from burjlens.snapshots.schemas import (
 )
 
 QUARTER_COUNT = 20
+MAX_QUARTER_DAYS = 92
 MIN_QUARTER_SAMPLE_SIZE = 3
 MIN_POINT_COUNT = 2
 # A building's own series is replaced by its project's if it has less than this share of the project's points.
@@ -38,7 +39,9 @@ def compute_history(connection: DuckDBPyConnection, buildings: list[Building], l
 
     @cache
     def load_market(emirate: Emirate, record_type: RecordType) -> MarketHistory:
-        return MarketHistory(load_deals(connection, emirate, record_type, as_of), record_type)
+        return MarketHistory(
+            load_deals(connection, emirate, record_type, as_of, QUARTER_COUNT * MAX_QUARTER_DAYS), record_type
+        )
 
     def compute_entities(
         scopes: dict[str, Scope], levels: Sequence[AggregationLevel]

@@ -1,13 +1,13 @@
 """Statistics of the deals in one building, project or area."""
 
-from datetime import timedelta
+from datetime import date, timedelta
 from functools import cached_property
 
 import numpy as np
 
 from burjlens.pipeline.estimation.arrays import FloatArray, IntArray, compute_trimmed_mean
 from burjlens.pipeline.estimation.comparables import SIZE_ELASTICITY, Comparables, create_comparables
-from burjlens.pipeline.estimation.deals import LOADED_DAYS, Deals
+from burjlens.pipeline.estimation.deals import Deals
 from burjlens.pipeline.estimation.scopes import Scope, Selection
 from burjlens.snapshots.schemas import AggregationLevel
 
@@ -98,7 +98,10 @@ class Market:
         self._deals = deals
         self._comparables = create_comparables(deals)
         self._samples: dict[tuple[Selection, int | None], Sample] = {}
-        self.newest_date = deals.as_of - timedelta(days=int(deals.age_days.min(initial=LOADED_DAYS)))
+
+    @cached_property
+    def newest_date(self) -> date:
+        return self._deals.as_of - timedelta(days=int(self._deals.age_days.min()))
 
     def get_sample(self, scope: Scope, level: AggregationLevel, bedroom_count: int | None = None) -> Sample:
         """A `bedroom_count` of None selects every bedroom count."""
