@@ -21,18 +21,17 @@ CREATE_CAST_MACROS = r"""
 CREATE MACRO raise_invalid_value(column_name, cell, expectation) AS
     error(printf('column %s has the value "%s"; expected %s', column_name, coalesce(cell, ''), expectation));
 
-CREATE MACRO is_ascii(cell) AS strlen(cell) = length(cell);
+-- ASCII without padding, as nearly all cells are. This test is much cheaper than cleaning the cell.
+CREATE MACRO is_plain_text(cell) AS
+    strlen(cell) = length(cell) AND NOT (prefix(cell, ' ') OR suffix(cell, ' ') OR suffix(cell, chr(0)));
 
 -- Pasted text has no-break spaces, and fixed-width exports pad with NUL.
-CREATE MACRO cast_text(cell, column_name) AS nullif(trim(CASE
-    WHEN is_ascii(cell) AND NOT contains(cell, chr(0)) THEN cell
-    ELSE regexp_replace(cell, '[\pZ\x00]', ' ', 'g')
-END), '');
+CREATE MACRO clean_text(cell) AS nullif(cell.regexp_replace('[\pZ\x00]', ' ', 'g').trim(), '');
 
-CREATE MACRO cast_label(cell, column_name) AS nullif(lower(trim(CASE
-    WHEN is_ascii(cell) THEN cell
-    ELSE cell.regexp_replace('\pZ', ' ', 'g').regexp_replace('\p{Pd}', '-', 'g')
-END)), '');
+CREATE MACRO cast_text(cell, column_name) AS CASE WHEN is_plain_text(cell) THEN cell ELSE clean_text(cell) END;
+
+CREATE MACRO cast_label(cell, column_name) AS
+    lower(CASE WHEN is_plain_text(cell) THEN cell ELSE clean_text(cell).regexp_replace('\p{Pd}', '-', 'g') END);
 
 CREATE MACRO to_ascii_digits(cell) AS translate(cell, '٠١٢٣٤٥٦٧٨٩٫٬', '0123456789.,');
 

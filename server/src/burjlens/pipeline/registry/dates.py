@@ -41,7 +41,7 @@ END;
 
 CREATE MACRO cast_date(cell, column_name) AS CASE
     WHEN cell IS NULL THEN NULL
-    WHEN is_iso_date(cell) THEN try_cast(cell AS DATE)
+    WHEN is_iso_date(cell) THEN try_cast(left(cell, 10) AS DATE)
     ELSE parse_date_parts(get_date_parts(cell), cell, column_name)
 END;
 """

@@ -56,6 +56,8 @@ def open_database(thread_count: int) -> Iterator[DuckDBPyConnection]:
             config={"memory_limit": MEMORY_LIMIT, "threads": thread_count, "temp_directory": spill_directory}
         ) as connection,
     ):
+        # DuckDB would draw it on stdout, over the command's own output.
+        connection.execute("SET enable_progress_bar = false")
         yield connection
 
 

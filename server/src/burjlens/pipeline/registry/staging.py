@@ -12,6 +12,7 @@ from burjlens.pipeline.registry.exclusions import Exclusion
 from burjlens.pipeline.registry.files import RegistryFile, create_cells_view
 from burjlens.pipeline.registry.formats import FORMATS
 from burjlens.pipeline.registry.formats.base import RegistryFormat
+from burjlens.snapshots.schemas import Emirate
 
 # Most columns are those of `records`.
 CREATE_STAGING_TABLES = f"""
@@ -21,8 +22,8 @@ CREATE TABLE staged_rows (
     record_id VARCHAR,      -- NULL in a format without ids
     export_date DATE,       -- the registry held the row on this date; NULL if the format does not say
     exclusion ENUM {tuple(map(str, Exclusion))},
-    emirate VARCHAR,
-    record_type VARCHAR,
+    emirate ENUM {tuple(map(str, Emirate))},
+    record_type ENUM ('sale', 'rent'),
     date DATE,
     area VARCHAR,
     project VARCHAR,

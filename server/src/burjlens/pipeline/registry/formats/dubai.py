@@ -87,7 +87,7 @@ DUBAI_BULK_RENTS = RegistryFormat(
     exclusions={
         Exclusion.NOT_APARTMENT: """
             coalesce(ejari_property_type_en, '') NOT IN ('flat', 'studio', 'penthouse')
-            OR NOT regexp_matches(ejari_property_sub_type_en, 'bed|studio|penthouse|duplex')
+            OR NOT (ejari_property_sub_type_en LIKE '%bed%' OR ejari_property_sub_type_en IN ('studio', 'penthouse', 'duplex'))
         """,
         Exclusion.MULTIPLE_PROPERTIES: "no_of_prop > 1 OR line_number > 1",
     },
