@@ -1,5 +1,0 @@
-import type { FakeOptions } from './fakeOptions';
-
-export function createMapFakes(_options: FakeOptions) {
-  return {};
-}

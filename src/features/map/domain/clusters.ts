@@ -1,0 +1,78 @@
+import { groupBy } from '../../../shared/collections';
+import { type Coordinate, unprojectFromMercator } from '../../../shared/geo';
+import type { PricedBuilding, PriceFigures } from '../../catalog';
+import type { GridCell } from './buildingGrid';
+import { type Box, CollisionIndex } from './CollisionIndex';
+import {
+  getLayoutZoom,
+  getWorldSize,
+  getZoomForSpan,
+  type MapCamera,
+  MIN_UNCLUSTERED_ZOOM,
+  type Size,
+  type Viewport,
+} from './viewport';
+
+/** An expanded cluster leaves this much of the view free, for its markers and the controls. */
+const EXPANSION_MARGIN: Size = { width: 120, height: 280 };
+const MAX_EXPANSION_ZOOM = MIN_UNCLUSTERED_ZOOM + 2;
+
+export interface Cluster {
+  /** The id of its fullest cell, which does not depend on the viewport. */
+  id: number;
+  coordinate: Coordinate;
+  cells: GridCell[];
+  buildingCount: number;
+}
+
+export interface TypicalPrice {
+  unitType: Pick<PriceFigures, 'bedroom' | 'isStudio'>;
+  amountAed: number;
+}
+
+/** Each cell, the fullest first, starts a cluster unless its marker would overlap one that it can join instead. */
+export function createClusters(cells: GridCell[], zoom: number, { width, height }: Size): Cluster[] {
+  const worldSize = getWorldSize(zoom);
+  const collisionIndex = new CollisionIndex<Box & { cluster: Cluster }>();
+  const clusters: Cluster[] = [];
+  for (const cell of cells) {
+    const box = { x: cell.point.x * worldSize, y: cell.point.y * worldSize, width, height };
+    let cluster = collisionIndex.findOverlap(box)?.cluster;
+    if (!cluster) {
+      cluster = { id: cell.id, coordinate: cell.centroid, cells: [], buildingCount: 0 };
+      clusters.push(cluster);
+      collisionIndex.add({ ...box, cluster });
+    }
+    cluster.cells.push(cell);
+    cluster.buildingCount += cell.buildings.length;
+  }
+  return clusters;
+}
+
+/** Returns the lower median of the most common unit type, so that the figure never mixes studios with 3BRs. */
+export function computeTypicalPrice(items: PricedBuilding[]): TypicalPrice | null {
+  const pricedItems = items.filter(item => item.amountAed !== null);
+  const groups = groupBy(pricedItems, ({ figures }) => figures!.isStudio || figures!.bedroom);
+  const [largestGroup] = [...groups.values()].sort((first, second) => second.length - first.length);
+  if (!largestGroup) {
+    return null;
+  }
+  const amounts = new Float64Array(largestGroup.map(item => item.amountAed!)).sort();
+  return { unitType: largestGroup[0].figures!, amountAed: amounts[Math.floor((amounts.length - 1) / 2)] };
+}
+
+/** Returns the camera that shows all of the cluster's cells, at least one zoom level closer. */
+export function createExpansionCamera({ cells }: Cluster, viewport: Viewport): MapCamera {
+  const xs = cells.map(cell => cell.point.x);
+  const ys = cells.map(cell => cell.point.y);
+  const [west, east, north, south] = [Math.min(...xs), Math.max(...xs), Math.min(...ys), Math.max(...ys)];
+  const fittingZoom = Math.min(
+    getZoomForSpan(east - west, viewport.width - EXPANSION_MARGIN.width),
+    getZoomForSpan(south - north, Math.max(viewport.height - EXPANSION_MARGIN.height, viewport.height / 2)),
+    MAX_EXPANSION_ZOOM,
+  );
+  return {
+    center: unprojectFromMercator({ x: (west + east) / 2, y: (north + south) / 2 }),
+    zoom: getLayoutZoom(Math.max(fittingZoom, viewport.zoom + 1)),
+  };
+}
