@@ -39,13 +39,14 @@ def assemble_catalog(data_directory: Path, connection: DuckDBPyConnection, as_of
     """`connection` holds the `records` table."""
     portal_pages = portal_ids.read_portal_pages(data_directory / portal_ids.PORTAL_IDS_FILE_NAME)
     area_index = read_areas(data_directory / "geography" / AREAS_FILE_NAME)
-    extract_path = find_extract(data_directory / "geography")
-    footprints = merge_nodes_into_outlines(read_footprints(extract_path, area_index))
-    _apply_common_names(footprints)
-    name_towers_after_podiums(footprints)
-
     entries = read_registry_entries(connection)
     area_links = link_areas(entries, area_index)
+
+    extract_path = find_extract(data_directory / "geography")
+    footprints = read_footprints(extract_path, area_index, preferred_area_ids={link.area_id for link in area_links})
+    footprints = merge_nodes_into_outlines(footprints)
+    _apply_common_names(footprints)
+    name_towers_after_podiums(footprints)
     matches = match_footprints(footprints, entries, area_links)
     listed = remove_duplicates(select_apartment_buildings(footprints, matches))
     if not listed:

@@ -15,13 +15,15 @@ HOTEL_NAME = re.compile(
     r"|hilton|hyatt|marriott|mercure|radisson|ramada|rotana|sheraton|crowne plaza|w dubai)\b|فندق"
 )
 OTHER_USE_NAME = re.compile(
-    r"(?i)\b(?:offices?|business(?! bay)|commercial|headquarters|hq|bank|llc|trading|electronics|security|realty"
+    r"(?i)\b(?:offices?|business(?! bay)|commercial|headquarters|hq|bank|llc|trading|enterprises|directorate"
+    r"|electronics|computers|security|realty"
     r"|mall|\w*market|salon|bakery|hospital|clinic|school|library|mosque|parking|accomm?odations?|labou?r|staff|camp"
     r"|dormitory|housing|villas?|townhouses?|palace of|under construction|فيلا|منزل|بيت|سكن|بزنس)\b"
 )
 
-MAX_SHED_AREA_SQM = 120
 MAX_VILLA_AREA_SQM = 450
+# Compounds of villas below this size are often tagged building=apartments.
+MIN_UNNAMED_APARTMENTS_AREA_SQM = 300
 # Two levels and three levels, with some allowance for parapets.
 MAX_LOW_RISE_HEIGHT_M = 8
 MAX_VILLA_HEIGHT_M = 12
@@ -37,7 +39,7 @@ def is_mapped_as_apartments(footprint: Footprint) -> bool:
     # Most buildings tagged "residential" are villas, and mappers seldom name those.
     if tags["building"] == "residential" or tags.get("building:use") in RESIDENTIAL_USE_TAGS:
         return bool(footprint.name) or is_multi_storey(footprint)
-    return bool(RESIDENTIAL_NAME.search(footprint.name or ""))
+    return bool(RESIDENTIAL_NAME.search(footprint.name or "")) and not is_low_rise(footprint)
 
 
 def has_other_use(footprint: Footprint) -> bool:
@@ -56,6 +58,10 @@ def is_hotel(footprint: Footprint) -> bool:
     return bool(is_mapped_as_hotel and not is_branded_residence)
 
 
+def is_low_rise(footprint: Footprint) -> bool:
+    return footprint.height_m is not None and footprint.height_m <= MAX_LOW_RISE_HEIGHT_M
+
+
 def is_multi_storey(footprint: Footprint) -> bool:
     return (footprint.height_m or 0) > MAX_VILLA_HEIGHT_M
 
@@ -64,7 +70,6 @@ def is_house_sized(footprint: Footprint) -> bool:
     """An explicit "apartments" tag is trusted for a smaller building than any other evidence is."""
     if is_multi_storey(footprint) or (ground_area_sqm := footprint.ground_area_sqm) is None:
         return False
-    is_low_rise = footprint.height_m is not None and footprint.height_m <= MAX_LOW_RISE_HEIGHT_M
-    if footprint.tags["building"] == "apartments" and not is_low_rise:
-        return ground_area_sqm < MAX_SHED_AREA_SQM
-    return ground_area_sqm < MAX_VILLA_AREA_SQM
+    if footprint.tags["building"] != "apartments" or is_low_rise(footprint):
+        return ground_area_sqm < MAX_VILLA_AREA_SQM
+    return footprint.name is None and ground_area_sqm < MIN_UNNAMED_APARTMENTS_AREA_SQM

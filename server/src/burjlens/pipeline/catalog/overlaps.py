@@ -7,7 +7,7 @@ import shapely
 
 from burjlens.pipeline.catalog.classification import POSSIBLY_RESIDENTIAL_TAGS
 from burjlens.pipeline.geography.footprints import METRES_PER_DEGREE, Footprint
-from burjlens.pipeline.linking.names import parse_name
+from burjlens.pipeline.linking.names import compare_developments, parse_name
 
 MIN_TOWER_HEIGHT_M = 20
 MAX_DUPLICATE_DISTANCE_M = 30
@@ -47,7 +47,7 @@ def remove_duplicates(listed: Sequence[Footprint]) -> list[Footprint]:
     outlines = [footprint for footprint in listed if footprint.outline is not None]
     duplicates = set()
     for container, part in _find_contained(outlines, outlines):
-        duplicates.add(part if part.name is None and container.name else container)
+        duplicates.add(part if _is_annex(part, container) else container)
 
     named = [footprint for footprint in listed if footprint.name and footprint not in duplicates]
     for footprint, neighbour in _find_neighbours(named):
@@ -56,15 +56,21 @@ def remove_duplicates(listed: Sequence[Footprint]) -> list[Footprint]:
     return [footprint for footprint in listed if footprint not in duplicates]
 
 
+def _is_annex(part: Footprint, container: Footprint) -> bool:
+    return bool(container.name and not part.name) or _is_much_lower(part, container)
+
+
+def _is_much_lower(footprint: Footprint, other: Footprint) -> bool:
+    return footprint.height_m is not None and footprint.height_m * 2 < (other.height_m or 0)
+
+
 def _is_duplicate_of(footprint: Footprint, neighbour: Footprint) -> bool:
     name, neighbour_name = parse_name(footprint.name or ""), parse_name(neighbour.name or "")
-    if not name.is_distinctive or name.stem != neighbour_name.stem:
+    if not name.is_distinctive or name.stem != neighbour_name.stem or not compare_developments(name, neighbour_name):
         return False
-    is_node = footprint.outline is None
     if name.designators == neighbour_name.designators:
-        return is_node
-    is_podium = footprint.height_m is not None and footprint.height_m * 2 < (neighbour.height_m or 0)
-    return not name.designators and is_podium
+        return footprint.outline is None
+    return not name.designators and _is_much_lower(footprint, neighbour)
 
 
 def _find_neighbours(footprints: Sequence[Footprint]) -> list[tuple[Footprint, Footprint]]:

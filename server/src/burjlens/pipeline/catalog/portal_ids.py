@@ -64,7 +64,7 @@ def assign_building_ids(buildings: Iterable[Building], pages: Sequence[PortalPag
     area_names = {page.ids.portal_a: page.name for page in pages if page.is_area}
 
     # A tower's page ("Marina Gate 1") comes before its development's ("Marina Gate").
-    for page in sorted(pages, key=lambda page: not parse_name(page.name).designators):
+    for page in sorted(pages, key=lambda page: -len(parse_name(page.name).designators)):
         if page.is_area:
             continue
         page_name = parse_name(page.name)
@@ -73,7 +73,7 @@ def assign_building_ids(buildings: Iterable[Building], pages: Sequence[PortalPag
             building
             for building in buildings_by_stem[page.emirate, page_name.stem]
             if compare_developments(page_name, name := parse_name(building.name or ""))
-            and page_name.designators in (name.designators, ())
+            and page_name.designators == name.designators[: len(page_name.designators)]
             and (area is None or area.id == building.area_id)
         ]
         if len({building.area_id for building in matching}) == 1:

@@ -18,7 +18,8 @@ from burjlens.pipeline.geography.osm_names import get_arabic_name, get_name
 from burjlens.snapshots.schemas import Emirate
 
 IS_EMIRATE = "boundary = 'administrative' AND admin_level = '4'"
-IS_DISTRICT = "place IN ('suburb', 'neighbourhood', 'quarter')"
+DISTRICT_TAGS = ("suburb", "neighbourhood", "quarter")
+IS_DISTRICT = f"place IN {DISTRICT_TAGS}"
 # A district that is mapped as a node extends this far, or halfway to the next such node.
 NODE_DISTRICT_RADIUS_M = 2000
 
@@ -44,9 +45,10 @@ def create_areas_file(osm_path: Path, dubai_communities_path: Path | None, outpu
 
     `dubai_communities_path` is the municipality's KML file, plain or gzip. Without it, Dubai also uses OSM's districts.
     """
-    polygons = read_elements(osm_path, "multipolygons", f"({IS_EMIRATE}) OR {IS_DISTRICT}")
+    polygons = read_elements(osm_path, "multipolygons", f"({IS_EMIRATE}) OR {IS_DISTRICT} OR place = 'island'")
     nodes = read_elements(osm_path, "points", IS_DISTRICT)
-    district_polygons = [element for element in polygons if element.tags.get("admin_level") != "4"]
+    district_polygons = [element for element in polygons if element.tags.get("place") in DISTRICT_TAGS]
+    islands = [element for element in polygons if element.tags.get("place") == "island"]
 
     features = []
     for emirate, names in EMIRATE_NAMES.items():
@@ -56,6 +58,8 @@ def create_areas_file(osm_path: Path, dubai_communities_path: Path | None, outpu
         else:
             districts = _select_districts(district_polygons, boundary)
             districts += _expand_nodes(_select_districts(nodes, boundary), districts, boundary)
+            # Abu Dhabi's registry reports by island: Al Reem, Saadiyat, Yas.
+            districts += _select_districts(islands, boundary)
         features += [
             {
                 "type": "Feature",

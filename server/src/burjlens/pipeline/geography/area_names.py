@@ -25,7 +25,7 @@ def create_area_key(name: str) -> str:
     """Return a key that transliterations of one name share: "Nadd Al Shiba First" and "Nad Al Shiba 1"."""
     words = re.findall(r"[^\W_]+", re.sub(r"['`’]", "", name.casefold()))
     words = [ORDINALS.get(word) or SPELLINGS.get(word) or re.sub(r"^al|(?<=a)h$", "", word) for word in words]
-    return re.sub(r"(\D)\1+", r"\1", "".join(words))
+    return re.sub(r"(\D)\1+", r"\1", "".join(words)).replace("iya", "ia")
 
 
 def format_area_name(official_name: str) -> str:

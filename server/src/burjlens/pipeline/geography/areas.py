@@ -3,8 +3,9 @@
 import json
 import re
 from collections import defaultdict
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from pathlib import Path
+from string import digits
 
 import shapely
 from shapely.errors import ShapelyError
@@ -20,7 +21,7 @@ AREAS_FILE_NAME = "areas.geojson"
 
 class AreaIndex:
     def __init__(self, boundaries: Sequence[tuple[Area, BaseGeometry]]) -> None:
-        self._boundaries = sorted(boundaries, key=lambda boundary: (boundary[1].area, boundary[0].id))
+        self._boundaries = sorted(boundaries, key=lambda boundary: (-boundary[1].area, boundary[0].id))
         self.areas = {area.id: area for area, _ in self._boundaries}
         self._by_name = {(area.emirate, create_area_key(area.name)): area for area in self.areas.values()}
         self._by_alias: dict[tuple[Emirate, str], dict[str, Area]] = defaultdict(dict)
@@ -28,11 +29,12 @@ class AreaIndex:
             for alias in [*area.aliases, *filter(None, [area.name_ar])]:
                 self._by_alias[area.emirate, create_area_key(alias)][area.id] = area
 
-    def locate_points(self, points: Sequence[BaseGeometry]) -> list[Area | None]:
-        """Return for each point the smallest area that contains it."""
+    def locate_points(self, points: Sequence[BaseGeometry], preferred_ids: Collection[str] = ()) -> list[Area | None]:
+        """Return for each point the smallest preferred area that contains it, or else the smallest of all."""
         located_areas: list[Area | None] = [None] * len(points)
         tree = shapely.STRtree(points)
-        for area, polygon in reversed(self._boundaries):
+        # Large areas come first and preferred areas last, and each overwrites those before it.
+        for area, polygon in sorted(self._boundaries, key=lambda boundary: boundary[0].id in preferred_ids):
             for index in tree.query(polygon, predicate="intersects").tolist():
                 located_areas[index] = area
         return located_areas
@@ -45,6 +47,18 @@ class AreaIndex:
             return self._by_name[key]
         areas = list(self._by_alias.get(key, {}).values())
         return areas[0] if len(areas) == 1 else None
+
+    def find_by_registry_name(self, emirate: Emirate, name: str) -> list[Area]:
+        """Outside Dubai, either the registry or the map may split a district into numbered parts ("Al Rashidiya 2")."""
+        if area := self.find_by_name(emirate, name):
+            return [area]
+        if emirate == Emirate.DXB:
+            return []
+        key = create_area_key(name)
+        if key != key.rstrip(digits):
+            whole_district = self._by_name.get((emirate, key.rstrip(digits)))
+            return [whole_district] if whole_district else []
+        return [area for (code, part), area in self._by_name.items() if (code, part.rstrip(digits)) == (emirate, key)]
 
 
 def read_areas(path: Path) -> AreaIndex:

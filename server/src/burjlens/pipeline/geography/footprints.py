@@ -1,5 +1,6 @@
 """Reads the buildings of an OpenStreetMap extract that stand inside a known area."""
 
+from collections.abc import Collection
 from dataclasses import dataclass
 from pathlib import Path
 
@@ -43,8 +44,8 @@ class Footprint:
         return (self.outline or self.center).distance(other.outline or other.center) * METRES_PER_DEGREE
 
 
-def read_footprints(osm_path: Path, area_index: AreaIndex) -> list[Footprint]:
-    """Return the footprints in order of id."""
+def read_footprints(osm_path: Path, area_index: AreaIndex, preferred_area_ids: Collection[str] = ()) -> list[Footprint]:
+    """Return the footprints in order of id. `preferred_area_ids` decide between nested areas."""
     elements = read_elements(osm_path, "multipolygons", IS_BUILDING) + read_elements(osm_path, "points", IS_BUILDING)
     elements.sort(key=lambda element: element.id)
     geometries = [element.geometry for element in elements]
@@ -52,6 +53,7 @@ def read_footprints(osm_path: Path, area_index: AreaIndex) -> list[Footprint]:
     for index in (shapely.get_num_geometries(geometries) > 1).nonzero()[0]:
         shapes[index] = max(shapely.get_parts(geometries[index]), key=lambda part: part.area)
     centers = shapely.centroid(shapes).tolist()
+    areas = area_index.locate_points(centers, preferred_area_ids)
     return [
         Footprint(
             id=element.id,
@@ -62,8 +64,6 @@ def read_footprints(osm_path: Path, area_index: AreaIndex) -> list[Footprint]:
             center=center,
             area=area,
         )
-        for element, shape, center, area in zip(
-            elements, shapes, centers, area_index.locate_points(centers), strict=True
-        )
+        for element, shape, center, area in zip(elements, shapes, centers, areas, strict=True)
         if area is not None
     ]

@@ -10,6 +10,7 @@ LATIN_LETTER = re.compile(r"[A-Za-z]")
 def get_name(tags: Mapping[str, str]) -> str | None:
     """Return the English name, or the Arabic name where there is no other."""
     name = tags.get("name:en") or tags.get("name") or tags.get("addr:housename") or tags.get("name:ar", "")
+    name = name.split(";")[0]
     if LATIN_LETTER.search(name):
         name = ARABIC_PHRASE.sub(" ", name).replace("( )", " ")
     return " ".join(name.split()).strip(" ,-/") or None

@@ -15,7 +15,7 @@ from burjlens.pipeline.linking.registry_names import RegistryEntry
 from burjlens.pipeline.tables import read_table, split_list
 
 ALIASES_PATH = Path(__file__).with_name("building_aliases.csv")
-# Stands for the same number in every column of a row.
+# Matches any number in outline_name, and stands for that name's first number in the other columns.
 NUMBER_PLACEHOLDER = "#"
 
 
@@ -31,7 +31,7 @@ def find_alias(footprint: Footprint) -> Alias | None:
     if footprint.name is None or (rows := _read_rows().get(footprint.area.id)) is None:
         return None
     text = normalize_text(get_name(footprint.tags) or "")
-    row = rows.get(text) or rows.get(re.sub(r"\d+", "0", text, count=1))
+    row = rows.get(text) or rows.get(re.sub(r"\d+", "0", text, count=1)) or rows.get(re.sub(r"\d+", "0", text))
     if row is None:
         return None
     if number := re.search(r"\d+", text):

@@ -18,7 +18,7 @@ def link_areas(registry_areas: Iterable[tuple[Emirate, str]], area_index: AreaIn
     return [
         AreaLink(area.id, emirate, registry_area)
         for emirate, registry_area in registry_areas
-        if (area := area_index.find_by_name(emirate, registry_area))
+        for area in area_index.find_by_registry_name(emirate, registry_area)
     ]
 
 
