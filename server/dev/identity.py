@@ -2,7 +2,6 @@
 
 import email_validator
 from fastapi import FastAPI
-from sqlmodel import Session
 
 from burjlens.accounts.apple import get_apple_verifier
 from burjlens.accounts.config import RateLimitSettings
@@ -27,7 +26,7 @@ def create_test_identity(provider: Provider, identity_token: str) -> VerifiedIde
 
 
 class FakeAppleVerifier:
-    def verify_credentials(self, session: Session, credentials: AppleCredentials) -> VerifiedIdentity:
+    def verify_credentials(self, credentials: AppleCredentials) -> VerifiedIdentity:
         return create_test_identity(Provider.APPLE, credentials.identity_token)
 
 

@@ -7,8 +7,6 @@ import httpx
 import jwt
 from fastapi import Depends, Request
 from pydantic import SecretStr
-from sqlalchemy.dialects.postgresql import insert
-from sqlmodel import Session, col
 
 from burjlens.accounts.config import APP_BUNDLE_ID, AppleSettings
 from burjlens.accounts.identity_tokens import (
@@ -16,11 +14,12 @@ from burjlens.accounts.identity_tokens import (
     PROVIDER_TIMEOUT_SECONDS,
     IdentityTokenDecoder,
     InvalidIdentityError,
+    Nonce,
     ProviderUnavailableError,
     VerifiedIdentity,
     get_verified_email,
 )
-from burjlens.accounts.models import Provider, UsedNonce, get_current_time
+from burjlens.accounts.models import Provider, get_current_time
 from burjlens.accounts.schemas import AppleCredentials
 from burjlens.errors import ApiError
 
@@ -31,13 +30,7 @@ CLIENT_SECRET_LIFETIME = timedelta(minutes=5)
 
 
 class AppleVerifier(Protocol):
-    def verify_credentials(self, session: Session, credentials: AppleCredentials) -> VerifiedIdentity: ...
-
-
-def consume_nonce(session: Session, nonce_hash: str, expires_at: datetime) -> None:
-    statement = insert(UsedNonce).values(nonce_hash=nonce_hash, expires_at=expires_at).on_conflict_do_nothing()
-    if session.exec(statement.returning(col(UsedNonce.nonce_hash))).first() is None:
-        raise InvalidIdentityError("nonce already used")
+    def verify_credentials(self, credentials: AppleCredentials) -> VerifiedIdentity: ...
 
 
 class AppleClient:
@@ -48,15 +41,13 @@ class AppleClient:
         # An unusable key fails at startup instead of at the first sign-in.
         self._create_client_secret()
 
-    def verify_credentials(self, session: Session, credentials: AppleCredentials) -> VerifiedIdentity:
-        """The nonce is spent when the caller commits `session`."""
+    def verify_credentials(self, credentials: AppleCredentials) -> VerifiedIdentity:
         claims = self._decoder.decode_token(credentials.identity_token)
         if credentials.nonce is None or claims.get("nonce") != hashlib.sha256(credentials.nonce.encode()).hexdigest():
             raise InvalidIdentityError("nonce absent or different")
-        # The exchange comes first, so that no database connection is held while Apple responds.
         refresh_token = self._exchange_authorization_code(credentials.authorization_code)
-        consume_nonce(session, claims["nonce"], datetime.fromtimestamp(claims["exp"], UTC) + CLOCK_SKEW)
-        return VerifiedIdentity(Provider.APPLE, claims["sub"], get_verified_email(claims), refresh_token)
+        nonce = Nonce(claims["nonce"], datetime.fromtimestamp(claims["exp"], UTC) + CLOCK_SKEW)
+        return VerifiedIdentity(Provider.APPLE, claims["sub"], get_verified_email(claims), refresh_token, nonce)
 
     def revoke_refresh_token(self, refresh_token: str) -> None:
         self._post_form("/auth/revoke", token=refresh_token, token_type_hint="refresh_token")
@@ -111,4 +102,10 @@ async def get_apple_verifier(client: OptionalAppleClient) -> AppleVerifier:
     return client
 
 
-ConfiguredAppleVerifier = Annotated[AppleVerifier, Depends(get_apple_verifier)]
+def verify_apple_credentials(
+    credentials: AppleCredentials, verifier: Annotated[AppleVerifier, Depends(get_apple_verifier)]
+) -> VerifiedIdentity:
+    return verifier.verify_credentials(credentials)
+
+
+AppleIdentity = Annotated[VerifiedIdentity, Depends(verify_apple_credentials)]

@@ -22,8 +22,7 @@ SignedClaims = Annotated[SessionClaims, Depends(get_session_claims)]
 
 
 def get_current_account(claims: SignedClaims, request: Request) -> Account:
-    # Not the request's DatabaseSession: that would hold a connection while the endpoint waits for a worker thread,
-    # and under load every thread would be waiting for a connection.
+    # Not the request's DatabaseSession, so that authentication holds no connection once it returns.
     with Session(request.app.state.engine) as session:
         statement = select(Account).join(AccountSession).where(AccountSession.id == claims.session_id)
         account = session.exec(statement).one_or_none()

@@ -5,20 +5,18 @@ from fastapi import APIRouter, BackgroundTasks, Depends, FastAPI, Request
 from sqlmodel import Session
 
 from burjlens.accounts import service
-from burjlens.accounts.apple import ConfiguredAppleVerifier, OptionalAppleClient, create_apple_client
+from burjlens.accounts.apple import AppleIdentity, OptionalAppleClient, create_apple_client
 from burjlens.accounts.config import AppleSettings, GoogleSettings, RateLimitSettings
 from burjlens.accounts.dependencies import CurrentAccount, SignedClaims, get_current_account
 from burjlens.accounts.email_codes import EmailCodes
-from burjlens.accounts.google import ConfiguredGoogleVerifier, create_google_client
+from burjlens.accounts.google import GoogleIdentity, create_google_client
 from burjlens.accounts.jobs import revoke_queued_apple_tokens
 from burjlens.accounts.mail import CodePurpose
 from burjlens.accounts.models import Account, Provider
 from burjlens.accounts.schemas import (
     AccountResponse,
-    AppleCredentials,
     EmailCodeRequest,
     EmailCodeVerification,
-    GoogleCredentials,
     SignInResponse,
 )
 from burjlens.accounts.sessions import create_session_token, revoke_session
@@ -57,19 +55,14 @@ def verify_email_code(
     return complete_sign_in(session, service.find_or_create_account(session, body.email, Provider.EMAIL), settings)
 
 
+# Dependencies run in order, so a request that waits for Apple or Google holds no database session.
 @router.post("/auth/apple")
-def sign_in_with_apple(
-    body: AppleCredentials, verifier: ConfiguredAppleVerifier, session: DatabaseSession, settings: AppSettings
-) -> SignInResponse:
-    identity = verifier.verify_credentials(session, body)
+def sign_in_with_apple(identity: AppleIdentity, session: DatabaseSession, settings: AppSettings) -> SignInResponse:
     return complete_sign_in(session, service.link_identity(session, identity), settings)
 
 
 @router.post("/auth/google")
-def sign_in_with_google(
-    body: GoogleCredentials, verifier: ConfiguredGoogleVerifier, session: DatabaseSession, settings: AppSettings
-) -> SignInResponse:
-    identity = verifier.verify_credentials(body)
+def sign_in_with_google(identity: GoogleIdentity, session: DatabaseSession, settings: AppSettings) -> SignInResponse:
     return complete_sign_in(session, service.link_identity(session, identity), settings)
 
 

@@ -35,4 +35,10 @@ async def get_google_verifier(request: Request) -> GoogleVerifier:
     return client
 
 
-ConfiguredGoogleVerifier = Annotated[GoogleVerifier, Depends(get_google_verifier)]
+def verify_google_credentials(
+    credentials: GoogleCredentials, verifier: Annotated[GoogleVerifier, Depends(get_google_verifier)]
+) -> VerifiedIdentity:
+    return verifier.verify_credentials(credentials)
+
+
+GoogleIdentity = Annotated[VerifiedIdentity, Depends(verify_google_credentials)]

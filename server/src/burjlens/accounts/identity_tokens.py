@@ -3,7 +3,7 @@
 import logging
 from contextlib import suppress
 from dataclasses import dataclass
-from datetime import timedelta
+from datetime import datetime, timedelta
 from typing import Any
 
 import jwt
@@ -22,11 +22,18 @@ KEY_REFRESH_COOLDOWN_SECONDS = 30
 
 
 @dataclass(frozen=True)
+class Nonce:
+    sha256: str
+    token_expires_at: datetime
+
+
+@dataclass(frozen=True)
 class VerifiedIdentity:
     provider: Provider
     subject: str
     verified_email: str | None
     apple_refresh_token: str | None = None
+    nonce: Nonce | None = None
 
 
 class InvalidIdentityError(ApiError):

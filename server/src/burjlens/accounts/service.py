@@ -3,8 +3,8 @@ from uuid import UUID
 from sqlalchemy.dialects.postgresql import insert
 from sqlmodel import Session, col, delete, func, select
 
-from burjlens.accounts.identity_tokens import VerifiedIdentity
-from burjlens.accounts.models import Account, AppleRevocation, Identity, Provider
+from burjlens.accounts.identity_tokens import InvalidIdentityError, Nonce, VerifiedIdentity
+from burjlens.accounts.models import Account, AppleRevocation, Identity, Provider, UsedNonce
 from burjlens.events.publisher import EventType, publish_event
 
 
@@ -20,8 +20,16 @@ def find_or_create_account(session: Session, verified_email: str | None, provide
     return session.scalars(statement).one()
 
 
+def consume_nonce(session: Session, nonce: Nonce) -> None:
+    statement = insert(UsedNonce).values(nonce_hash=nonce.sha256, expires_at=nonce.token_expires_at)
+    if session.exec(statement.on_conflict_do_nothing().returning(col(UsedNonce.nonce_hash))).first() is None:
+        raise InvalidIdentityError("nonce already used")
+
+
 def link_identity(session: Session, identity: VerifiedIdentity) -> Account:
     """Returns the identity's account: the one that it has, else that of its verified email, else a new one."""
+    if identity.nonce:
+        consume_nonce(session, identity.nonce)
     # Serializes concurrent first sign-ins, which have no row to lock yet.
     session.exec(select(func.pg_advisory_xact_lock(func.hashtextextended(identity.provider + identity.subject, 0))))
     account = session.exec(
