@@ -1,4 +1,4 @@
-"""A local server with Apple's and Google's key, token and revocation endpoints, written from their documentation."""
+"""A local server with Apple's and Google's key, token and revocation endpoints."""
 
 import hashlib
 import json
