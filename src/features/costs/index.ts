@@ -1,5 +1,5 @@
-import type { Container, Unsubscribe } from '../../shared/di';
-export function registerCostsServices(_container: Container): void {}
-export async function startCosts(_container: Container): Promise<Unsubscribe> {
-  return () => {};
-}
+export { registerCostsServices, startCosts } from './application/services';
+export { CostCard } from './components/CostCard';
+export type { Apartment } from './domain/assumptions';
+export type { Costs } from './domain/costs';
+export { useCostCalculator } from './hooks/useCostCalculator';

@@ -1,8 +1,4 @@
 export { registerWatchlistServices, startWatchlist, WATCHLIST_SERVICE } from './application/services';
 export { SaveButton, SaveIconButton } from './components/SaveButtons';
-export function WatchlistScreen(): null {
-  return null;
-}
-export function CompareScreen(): null {
-  return null;
-}
+export { CompareScreen } from './screens/CompareScreen';
+export { WatchlistScreen } from './screens/WatchlistScreen';

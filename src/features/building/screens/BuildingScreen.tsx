@@ -1,32 +1,29 @@
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import { type ReactElement, useState } from 'react';
-import { View } from 'react-native';
+import SearchX from 'lucide-react-native/icons/search-x';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 
 import type { StackParams } from '../../../shared/navigation';
-import { Screen, StackHeader } from '../../../shared/ui';
-import { useBuildingPageAccess } from '../../billing';
-import { OfflineNotice, SampleBadge, useCatalog, useCatalogText } from '../../catalog';
-import type { Bedroom } from '../../settings';
-import { SaveButton } from '../../watchlist';
-import { PriceTable } from '../components/PriceTable';
+import { Button, EmptyState, Screen, StackHeader } from '../../../shared/ui';
+import { BuildingPage } from '../components/BuildingPage';
+import { useBuildingScreen } from '../hooks/useBuildingScreen';
 
-export function BuildingScreen({ route }: NativeStackScreenProps<StackParams, 'Building'>): ReactElement | null {
-  const catalog = useCatalog();
-  const text = useCatalogText();
-  const building = catalog.getBuilding(route.params.buildingId);
-  const [bedroom, setBedroom] = useState<Bedroom | null>(null);
-  if (!useBuildingPageAccess(building?.id ?? null) || !building) {
-    return null;
+export function BuildingScreen({ route }: NativeStackScreenProps<StackParams, 'Building'>): ReactElement {
+  const { t } = useTranslation('building');
+  const viewModel = useBuildingScreen(route.params.buildingId);
+  switch (viewModel.status) {
+    case 'CHECKING_QUOTA':
+      return <Screen />;
+    case 'UNKNOWN':
+      return (
+        <Screen hasBottomInset testID="unknown-building-screen">
+          <StackHeader />
+          <EmptyState icon={SearchX} title={t('unknown.title')} help={t('unknown.help')}>
+            <Button label={t('unknown.action')} onPress={viewModel.openSearch} />
+          </EmptyState>
+        </Screen>
+      );
+    case 'READY':
+      return <BuildingPage key={viewModel.building.id} page={viewModel} />;
   }
-  return (
-    <Screen hasBottomInset testID="building-screen">
-      <StackHeader title={text.getBuildingName(building)} />
-      <View className="gap-3 p-4">
-        <SampleBadge />
-        <OfflineNotice />
-        <PriceTable rows={catalog.getBuildingFigures(building.id)} selectedBedroom={bedroom} onSelect={setBedroom} />
-        <SaveButton building={building} />
-      </View>
-    </Screen>
-  );
 }
