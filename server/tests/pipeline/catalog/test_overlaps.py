@@ -1,3 +1,5 @@
+import pytest
+
 from tests.pipeline.map_factories import build_catalog, create_building, list_names
 
 PODIUM = create_building("Beach Isle", east_m=0, size_m=150, height=20)
@@ -21,10 +23,17 @@ def test_an_unnamed_tower_takes_its_podiums_name_and_use(tmp_path):
     assert list_ids_and_names(catalog) == [("way-2", "Beach Isle")]
 
 
-def test_a_podium_beside_its_tower_is_not_listed(tmp_path):
-    catalog = build_catalog(tmp_path, [PODIUM, create_building("Beach Isle Tower 1", east_m=100, height=160)])
+@pytest.mark.parametrize("tower_name", ["Beach Isle", "Beach Isle Tower 1"])
+def test_a_podium_beside_its_tower_is_not_listed(tmp_path, tower_name):
+    catalog = build_catalog(tmp_path, [PODIUM, create_building(tower_name, east_m=100, height=160)])
 
-    assert list_names(catalog) == ["Beach Isle Tower 1"]
+    assert list_ids_and_names(catalog) == [("way-2", tower_name)]
+
+
+def test_an_outline_named_for_two_towers_does_not_name_either(tmp_path):
+    outlines = [create_building("Shams 3 & 4", east_m=0, size_m=150), create_building(east_m=40, height=90)]
+
+    assert list_ids_and_names(build_catalog(tmp_path, outlines)) == [("way-1", "Shams 3 & 4")]
 
 
 def test_a_low_annex_does_not_replace_the_tower_around_it(tmp_path):

@@ -8,8 +8,6 @@ from burjlens.pipeline.geography.osm_names import ARABIC_PHRASE, get_alternative
 from burjlens.pipeline.linking.matches import Match
 from burjlens.pipeline.linking.names import parse_name
 
-# Mappers append the district and the developer: "Burj Vista - Downtown - Emaar".
-DEVELOPER_SUFFIX = re.compile(r"(?: - Downtown)? - Emaar$")
 BARE_DESIGNATOR = re.compile(r"\d+[A-Z]?|[A-Z]")
 
 
@@ -18,7 +16,7 @@ def format_name(name: str | None) -> str | None:
         return None
     if BARE_DESIGNATOR.fullmatch(name):
         return f"Building {name}"
-    return name.title() if name.islower() else DEVELOPER_SUFFIX.sub("", name)
+    return name.title() if name.islower() else name
 
 
 def find_arabic_name(footprint: Footprint, matches: Sequence[Match]) -> str | None:

@@ -7,6 +7,7 @@ import shapely
 
 from burjlens.pipeline.catalog.classification import POSSIBLY_RESIDENTIAL_TAGS
 from burjlens.pipeline.geography.footprints import METRES_PER_DEGREE, Footprint
+from burjlens.pipeline.linking.building_matcher import TOWER_PAIR
 from burjlens.pipeline.linking.names import compare_developments, parse_name
 
 MIN_TOWER_HEIGHT_M = 20
@@ -32,7 +33,12 @@ def name_towers_after_podiums(footprints: Sequence[Footprint]) -> None:
     podiums = [f for f in footprints if f.outline is not None and f.name and parse_name(f.name).is_distinctive]
     towers = [f for f in footprints if (f.height_m or 0) >= MIN_TOWER_HEIGHT_M and f.outline is not None]
     for podium, tower in _find_contained(podiums, towers):
-        if podium.name is None or tower.tags["building"] not in POSSIBLY_RESIDENTIAL_TAGS:
+        # On "Shams 3 & 4" it is unknown which tower is which.
+        if (
+            podium.name is None
+            or TOWER_PAIR.fullmatch(podium.name)
+            or tower.tags["building"] not in POSSIBLY_RESIDENTIAL_TAGS
+        ):
             continue
         if tower.name is None and (tower.height_m or 0) > (podium.height_m or 0):
             _inherit_tags(tower, podium)
@@ -69,7 +75,7 @@ def _is_duplicate_of(footprint: Footprint, neighbour: Footprint) -> bool:
     if not name.is_distinctive or name.stem != neighbour_name.stem or not compare_developments(name, neighbour_name):
         return False
     if name.designators == neighbour_name.designators:
-        return footprint.outline is None
+        return footprint.outline is None or _is_much_lower(footprint, neighbour)
     return not name.designators and _is_much_lower(footprint, neighbour)
 
 

@@ -5,12 +5,14 @@ from collections.abc import Mapping
 
 ARABIC_PHRASE = re.compile(r"[\u0600-\u06ff]+(?:[\s\d]+[\u0600-\u06ff]+)*")
 LATIN_LETTER = re.compile(r"[A-Za-z]")
+# Mappers append the district and the developer: "Burj Vista - Downtown - Emaar".
+DEVELOPER_SUFFIX = re.compile(r"(?: - Downtown)? - Emaar$")
 
 
 def get_name(tags: Mapping[str, str]) -> str | None:
     """Return the English name, or the Arabic name where there is no other."""
     name = tags.get("name:en") or tags.get("name") or tags.get("addr:housename") or tags.get("name:ar", "")
-    name = name.split(";")[0]
+    name = DEVELOPER_SUFFIX.sub("", name.split(";")[0])
     if LATIN_LETTER.search(name):
         name = ARABIC_PHRASE.sub(" ", name).replace("( )", " ")
     return " ".join(name.split()).strip(" ,-/") or None

@@ -34,7 +34,7 @@ class NameIndex:
     def __init__(self, names: Iterable[str], area: Area) -> None:
         locations = sorted({*map(normalize_text, [area.name, *area.aliases]), *CITY_NAMES}, key=len, reverse=True)
         location = "|".join(locations)
-        self._location = re.compile(rf"(?: at)?(?: (?:{location}))+(?=(?: emaar)?$)")
+        self._location = re.compile(rf"(?: at)?(?: (?:{location}))+$")
         self._area_prefix = f"{normalize_text(area.name)} "
         self._spellings: dict[str, list[tuple[str, ParsedName, int]]] = defaultdict(list)
         for name in sorted(set(names)):

@@ -27,7 +27,7 @@ IGNORED_WORDS = {"the", "al", "and", "at", "of", "block", "wing", "residential",
 BUILDING_KINDS = {"tower", "residence", "building", "apartment"}
 DIRECTIONS = {"north", "south", "east", "west", "central", "podium"}
 DEVELOPER_PREFIX = re.compile(r"^(damac|azizi|binghatti|sobha)(?: maison)? (?=(?!residence|tower|apartment)[a-z]{3})")
-DEVELOPER_SUFFIX = re.compile(r" (?:by (?:al )?([a-z]{2,})(?: [a-z]{2,})*?|(emaar))(?= tower| building| \d| [a-z]\b|$)")
+DEVELOPER_SUFFIX = re.compile(r" by (?:al )?([a-z]{2,})(?: [a-z]{2,})*?(?= tower| building| \d| [a-z]\b|$)")
 MIN_TRANSLITERATION_LENGTH = 5
 MAX_TRANSLITERATION_DISTANCE = 3
 MIN_TYPO_LENGTH = 9
@@ -83,7 +83,7 @@ def normalize_text(name: str) -> str:
 def parse_name(name: str) -> ParsedName:
     text, developer = normalize_text(name), None
     if match := DEVELOPER_SUFFIX.search(text) or DEVELOPER_PREFIX.search(text):
-        text, developer = text[: match.start()] + text[match.end() :], next(filter(None, match.groups()))
+        text, developer = text[: match.start()] + text[match.end() :], match[1]
     words = [_normalize_word(word) for word in re.sub(r" i$", " 1", text).split()]
     kinds = frozenset(words) & BUILDING_KINDS
     words = [word for word in words if word not in IGNORED_WORDS and word not in kinds]
