@@ -87,7 +87,10 @@ DUBAI_BULK_RENTS = RegistryFormat(
     exclusions={
         Exclusion.NOT_APARTMENT: """
             coalesce(ejari_property_type_en, '') NOT IN ('flat', 'studio', 'penthouse')
-            OR NOT (ejari_property_sub_type_en LIKE '%bed%' OR ejari_property_sub_type_en IN ('studio', 'penthouse', 'duplex'))
+            OR (
+                ejari_property_sub_type_en NOT LIKE '%bed%'
+                AND ejari_property_sub_type_en NOT IN ('studio', 'penthouse', 'duplex')
+            )
         """,
         Exclusion.MULTIPLE_PROPERTIES: "no_of_prop > 1 OR line_number > 1",
     },
