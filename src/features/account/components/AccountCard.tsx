@@ -7,6 +7,7 @@ import { View } from 'react-native';
 import { useAppNavigation } from '../../../shared/navigation';
 import { AppText, Button, Card, Icon } from '../../../shared/ui';
 import { useSession } from '../hooks/useSession';
+import { emailStyles } from './emailStyles';
 
 export function AccountCard(): ReactElement {
   const { t } = useTranslation('account');
@@ -21,7 +22,9 @@ export function AccountCard(): ReactElement {
         <Icon icon={account ? UserCheck : User} />
       </View>
       <View className="flex-1">
-        <AppText weight="SemiBold">{title}</AppText>
+        <AppText weight="SemiBold" className="self-start" style={account?.email ? emailStyles.address : undefined}>
+          {title}
+        </AppText>
         <AppText size="caption" color="textSecondary">
           {account ? t('card.signedInHelp') : signedOutHelp}
         </AppText>

@@ -1,10 +1,10 @@
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button, Icon, TextField } from '../../../shared/ui';
 import type { SignInViewModel } from '../hooks/useSignIn';
+import { emailStyles } from './emailStyles';
 import { SignInStatus } from './SignInStatus';
 import { StepHeading } from './StepHeading';
 
@@ -28,7 +28,7 @@ export function EmailStep({ model }: { model: SignInViewModel }): ReactElement {
         autoCorrect={false}
         enterKeyHint="send"
         submitBehavior="submit"
-        style={styles.address}
+        style={emailStyles.address}
         onChangeText={model.changeEmail}
         onSubmitEditing={model.sendCode}
       />
@@ -37,5 +37,3 @@ export function EmailStep({ model }: { model: SignInViewModel }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({ address: { writingDirection: 'ltr' } });

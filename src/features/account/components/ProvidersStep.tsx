@@ -3,7 +3,7 @@ import Heart from 'lucide-react-native/icons/heart';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppText, BrandMark, Button, Card } from '../../../shared/ui';
 import type { SignInViewModel } from '../hooks/useSignIn';
@@ -12,16 +12,23 @@ import { ProviderButton } from './ProviderButton';
 import { SignInStatus } from './SignInStatus';
 import { StepHeading } from './StepHeading';
 
+// Below this window height, the benefits would push the buttons out of view.
+const MIN_HEIGHT_FOR_BENEFITS = 740;
+
 export function ProvidersStep({ model }: { model: SignInViewModel }): ReactElement {
   const { t } = useTranslation('account');
+  const { height, fontScale } = useWindowDimensions();
+  const isTall = height / fontScale >= MIN_HEIGHT_FOR_BENEFITS;
   return (
     <>
-      <BrandMark size={64} />
+      {isTall && <BrandMark size={64} />}
       <StepHeading title={t('signIn.title')}>{t('signIn.help')}</StepHeading>
-      <Card className="gap-4 p-4">
-        <FeatureRow icon={Heart} title={t('signIn.watchlistBenefit')} help={t('signIn.watchlistBenefitHelp')} />
-        <FeatureRow icon={BadgeCheck} title={t('signIn.planBenefit')} help={t('signIn.planBenefitHelp')} />
-      </Card>
+      {isTall && (
+        <Card className="gap-4 p-4">
+          <FeatureRow icon={Heart} title={t('signIn.watchlistBenefit')} help={t('signIn.watchlistBenefitHelp')} />
+          <FeatureRow icon={BadgeCheck} title={t('signIn.planBenefit')} help={t('signIn.planBenefitHelp')} />
+        </Card>
+      )}
       <View className="grow justify-end gap-2.5">
         <SignInStatus isOnline={model.isOnline} failure={model.failure} />
         {model.providers.map(provider => (

@@ -9,8 +9,12 @@ import { useOpenUrl, useShowToast } from '../../../shared/ui';
 import { SESSION_SERVICE } from '../application/services';
 import { useSession } from './useSession';
 
-const APP_STORE = { name: 'App Store', subscriptionsUrl: 'https://apps.apple.com/account/subscriptions' };
-const PLAY_STORE = { name: 'Google Play', subscriptionsUrl: 'https://play.google.com/store/account/subscriptions' };
+// A no-break space keeps each name on one line, which right-to-left text needs.
+const APP_STORE = { name: 'App\u00a0Store', subscriptionsUrl: 'https://apps.apple.com/account/subscriptions' };
+const PLAY_STORE = {
+  name: 'Google\u00a0Play',
+  subscriptionsUrl: 'https://play.google.com/store/account/subscriptions',
+};
 
 type DeletionFailure = 'unreachable' | 'sessionEnded' | 'unknown';
 

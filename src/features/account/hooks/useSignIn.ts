@@ -53,12 +53,6 @@ export function useSignIn(): SignInViewModel {
   const resendCountdown = useCountdown(RESEND_DELAY_SECONDS);
   const request = useMutation({ mutationFn: ({ run }: { name: SignInRequest; run: () => Promise<void> }) => run() });
 
-  useEffect(() => {
-    if (isSignedIn) {
-      navigation.goBack();
-    }
-  }, [isSignedIn, navigation]);
-
   function showStep(nextStep: SignInStep): void {
     request.reset();
     setStep(nextStep);
@@ -66,6 +60,13 @@ export function useSignIn(): SignInViewModel {
 
   // Every way of going back returns to the previous step, and keeps the typed address.
   usePreventRemove(step !== 'providers' && !isSignedIn, () => showStep(step === 'code' ? 'email' : 'providers'));
+
+  // After usePreventRemove, which must first stop preventing.
+  useEffect(() => {
+    if (isSignedIn) {
+      navigation.goBack();
+    }
+  }, [isSignedIn, navigation]);
 
   function startRequest(...parameters: Parameters<typeof request.mutate>): void {
     if (!request.isPending) {

@@ -5,7 +5,7 @@
 {% block title %}{{ "تم حذف حسابك" if is_deleted else "لا يوجد ما يُحذف" }}{% endblock %}
 {% block content %}
 {% if is_deleted %}
-<p>حذفنا حساب <strong dir="ltr">{{ email }}</strong> وقائمة المتابعة الخاصة به. يظل التطبيق يعمل من دون حساب.</p>
+<p>حذفنا حساب <strong dir="ltr">{{ email }}</strong> وقائمة المفضلة الخاصة به. يظل التطبيق يعمل من دون حساب.</p>
 {% else %}
 <p>لا يوجد حساب في BurjLens يستخدم <strong dir="ltr">{{ email }}</strong>.</p>
 {% endif %}
