@@ -20,6 +20,7 @@ function computeSmoothingFactor(cutoffHz: number, intervalS: number): number {
 function createAngleFilter(initialDeg: number): (angleDeg: number, intervalS: number) => number {
   let previousDeg = initialDeg;
   let filteredDeg = initialDeg;
+  let sampleCount = 1;
   let speedDegPerS = 0;
   let speedNoiseDegPerS = INITIAL_SPEED_NOISE_DEG_PER_S;
   return (angleDeg, intervalS) => {
@@ -29,7 +30,10 @@ function createAngleFilter(initialDeg: number): (angleDeg: number, intervalS: nu
     speedNoiseDegPerS += speedFactor * (Math.abs(rawSpeedDegPerS - speedDegPerS) - speedNoiseDegPerS);
     const turnSpeedDegPerS = Math.max(Math.abs(speedDegPerS) - DEAD_BAND_SHARE * speedNoiseDegPerS, 0);
     const cutoffHz = MIN_CUTOFF_HZ + CUTOFF_HZ_PER_DEGREE_PER_SECOND * turnSpeedDegPerS;
-    filteredDeg += computeSmoothingFactor(cutoffHz, intervalS) * wrapAngle(angleDeg - filteredDeg);
+    // The first samples are averaged, so that the noise of the initial one does not linger.
+    sampleCount += 1;
+    const factor = Math.max(computeSmoothingFactor(cutoffHz, intervalS), 1 / sampleCount);
+    filteredDeg += factor * wrapAngle(angleDeg - filteredDeg);
     previousDeg = angleDeg;
     return filteredDeg;
   };
