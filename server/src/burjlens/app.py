@@ -1,3 +1,4 @@
+import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -7,7 +8,7 @@ from burjlens import health
 from burjlens.accounts import endpoints as accounts
 from burjlens.body_limit import BodyLimitMiddleware
 from burjlens.config import Settings
-from burjlens.database import open_engine
+from burjlens.database import MAX_REQUEST_SESSION_COUNT, open_engine
 from burjlens.entitlements import endpoints as entitlements
 from burjlens.errors import ErrorResponse, register_error_handlers
 from burjlens.events import endpoints as events
@@ -21,6 +22,7 @@ from burjlens.watchlists import endpoints as watchlists
 async def manage_engine(app: FastAPI) -> AsyncIterator[None]:
     with open_engine(app.state.settings.database_url) as engine:
         app.state.engine = engine
+        app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSION_COUNT)
         yield
 
 
