@@ -11,7 +11,8 @@ import {
 import type { AppOptions } from './e2e/support/fixtures';
 
 const STARTUP_TIMEOUT_MS = 300_000;
-const PREVIEW_ARGUMENTS = `--config dev/preview/vite.config.mts --outDir ../../.dev/preview-${PORT_OFFSET} --logLevel error`;
+// Vite runs one preview server for each mode.
+const PREVIEW_ARGUMENTS = `--config dev/preview/vite.config.mts --mode e2e-${PORT_OFFSET} --outDir ../../.dev/preview-${PORT_OFFSET} --logLevel error`;
 
 const SCREENS = {
   standard: { viewport: { width: 390, height: 844 }, safeAreaInsets: { top: 47, bottom: 34 }, fontScale: 1 },
@@ -62,7 +63,7 @@ export default defineConfig<AppOptions>({
     },
     {
       // A development build, so that React's warnings reach the console that the tests watch.
-      command: `vite build --mode development ${PREVIEW_ARGUMENTS} && vite preview ${PREVIEW_ARGUMENTS} --host 127.0.0.1 --port ${PORTS.preview}`,
+      command: `vite build ${PREVIEW_ARGUMENTS} && vite preview ${PREVIEW_ARGUMENTS} --host 127.0.0.1 --port ${PORTS.preview}`,
       url: `http://127.0.0.1:${PORTS.preview}`,
       env: { NODE_ENV: 'development' },
     },

@@ -1,5 +1,6 @@
 import { SETTINGS_STORE } from '../src/features/settings';
 import type { Container } from '../src/shared/di';
+import type { KeyValueStorage } from '../src/shared/storage';
 import { createAccountFakes } from './account.fake';
 import { createArFakes } from './ar.fake';
 import { createBillingFakes } from './billing.fake';
@@ -7,12 +8,15 @@ import { createDeviceFakes } from './device.fake';
 import type { FakeOptions } from './fakeOptions';
 import { createMapFakes } from './map.fake';
 
-/** A fake for every port except storage and the API, which differ between the preview and Jest. */
-export function createFakes(options: FakeOptions) {
+/**
+ * A fake for every port except storage and the API, which differ between the preview and Jest.
+ * With `storage`, purchases survive a reload.
+ */
+export function createFakes(options: FakeOptions, storage?: KeyValueStorage) {
   return {
     ...createDeviceFakes(options),
     ...createAccountFakes(options),
-    ...createBillingFakes(options),
+    ...createBillingFakes(options, storage),
     ...createArFakes(options),
     ...createMapFakes(options),
   };

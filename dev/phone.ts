@@ -3,7 +3,7 @@ import { createNativeAdapters, registerApp } from '../src/app/bootstrap';
 
 import { NativeModules } from 'react-native';
 
-import { createAccountFakes } from './account.fake';
+import { createIdentityFakes } from './account.fake';
 import { createBillingFakes } from './billing.fake';
 
 const API_PORT = 8000;
@@ -11,8 +11,10 @@ const API_PORT = 8000;
 // The API runs on the computer that serves the bundle.
 const metroHost = new URL(NativeModules.SourceCode.getConstants().scriptURL).hostname;
 
+const adapters = createNativeAdapters(`http://${metroHost}:${API_PORT}`);
+
 registerApp({
-  ...createNativeAdapters(`http://${metroHost}:${API_PORT}`),
-  ...createBillingFakes({}),
-  ...createAccountFakes({}),
+  ...adapters,
+  ...createBillingFakes({}, adapters.storage),
+  ...createIdentityFakes(),
 });

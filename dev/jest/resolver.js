@@ -7,7 +7,8 @@ function filterPackage(manifest) {
   if (manifest.name === 'react-native') {
     return { ...manifest, exports: undefined };
   }
-  if (SOURCE_ENTRY_PACKAGES.includes(manifest.name)) {
+  // The manifest of react-native-gesture-handler/jest-utils has no name.
+  if (SOURCE_ENTRY_PACKAGES.includes(manifest.name) || manifest['react-native'] === '../src/jestUtils/index') {
     return { ...manifest, main: manifest['react-native'] };
   }
   return manifest;

@@ -1,4 +1,4 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '../../src/app/App';
@@ -13,6 +13,9 @@ import type { FakeOptions } from '../fakeOptions';
 import { applyInitialSettings, createFakes } from '../fakes';
 import { createSnapshot } from '../snapshot.fake';
 import { FakeStorage } from '../storage.fake';
+
+// The tab navigator updates its state 32 ms after a switch.
+const TAB_TRANSITION_MS = 60;
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -62,6 +65,7 @@ export async function launchApp(device: TestDevice): Promise<Container> {
 
 export async function openTab(name: keyof TabParams): Promise<void> {
   fireEvent.press(await screen.findByTestId(`tab-${name}`));
+  await act(() => new Promise(resolve => setTimeout(resolve, TAB_TRANSITION_MS)));
 }
 
 export function setOnline(device: TestDevice, isOnline: boolean): void {

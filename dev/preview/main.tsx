@@ -8,6 +8,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';
 import { createContainer } from '../../src/app/container';
 import { applyInitialSettings, createFakes, type Fakes } from '../fakes';
+import { createBrowserAccountAdapters } from './accountAdapters';
 import { browserStorage } from './browserStorage';
 
 declare global {
@@ -20,7 +21,7 @@ declare global {
 const DEFAULT_API_PORT = 8000;
 
 const options = Object.fromEntries(new URLSearchParams(location.search));
-const fakes = createFakes(options);
+const fakes = createFakes(options, browserStorage);
 window.fakes = fakes;
 
 function updateNetworkStatus(): void {
@@ -34,6 +35,7 @@ document.documentElement.style.fontSize = `${Number(options.fontScale ?? 1) * 10
 
 const container = createContainer({
   ...fakes,
+  ...createBrowserAccountAdapters(),
   storage: browserStorage,
   apiConfiguration: { baseUrl: `http://${location.hostname}:${Number(options.apiPort ?? DEFAULT_API_PORT)}` },
 });

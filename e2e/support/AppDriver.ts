@@ -71,6 +71,26 @@ export class AppDriver {
     return this.page.getByText(text, { exact: true }).filter({ visible: true });
   }
 
+  getRows(screenTestId = 'search-screen'): Locator {
+    return this.page.getByTestId(screenTestId).getByTestId(/^building-row-/);
+  }
+
+  getSaveButtons(): Locator {
+    return this.page.getByTestId('search-screen').getByTestId(/^save-/);
+  }
+
+  async search(query: string): Promise<void> {
+    await this.openTab('Search');
+    await this.page.getByTestId('search-field').fill(query);
+  }
+
+  async saveSearchResults(query: string, count: number): Promise<void> {
+    await this.search(query);
+    for (let index = 0; index < count; index++) {
+      await this.getSaveButtons().nth(index).click();
+    }
+  }
+
   async chooseOption(name: string): Promise<void> {
     await this.page.getByRole('radio', { name, exact: true }).click();
     await this.page.getByRole('dialog').waitFor({ state: 'detached' });

@@ -1,9 +1,3 @@
-export function ProfileScreen(): null {
-  return null;
-}
-export function DataSourcesScreen(): null {
-  return null;
-}
-export function EstimateMethodScreen(): null {
-  return null;
-}
+export { DataSourcesScreen } from './screens/DataSourcesScreen';
+export { EstimateMethodScreen } from './screens/EstimateMethodScreen';
+export { ProfileScreen } from './screens/ProfileScreen';

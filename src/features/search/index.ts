@@ -1,8 +1,2 @@
-import type { Container, Unsubscribe } from '../../shared/di';
-export function registerSearchServices(_container: Container): void {}
-export async function startSearch(_container: Container): Promise<Unsubscribe> {
-  return () => {};
-}
-export function SearchScreen(): null {
-  return null;
-}
+export { registerSearchServices, startSearch } from './application/services';
+export { SearchScreen } from './screens/SearchScreen';

@@ -12,12 +12,21 @@ interface NoticeProps {
   text: string;
   color?: ColorName;
   isCentered?: boolean;
+  className?: string;
+  testID?: string;
 }
 
 /** A quiet line of small text with an icon: the data date, a disclaimer, a sync status. */
-export function Notice({ icon, text, color = 'textSecondary', isCentered }: NoticeProps): ReactElement {
+export function Notice({
+  icon,
+  text,
+  color = 'textSecondary',
+  isCentered,
+  className,
+  testID,
+}: NoticeProps): ReactElement {
   return (
-    <View className={clsx('flex-row gap-2', isCentered && 'justify-center')}>
+    <View testID={testID} className={clsx('flex-row gap-2', isCentered && 'justify-center', className)}>
       <View className="pt-px">
         <Icon icon={icon} size={16} color={color} />
       </View>

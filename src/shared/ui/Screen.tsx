@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import type { PropsWithChildren, ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StatusBar, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -27,7 +27,9 @@ export function Screen({ hasBottomInset, testID, children }: ScreenProps): React
 }
 
 /** The large title of a tab. `children` sits at the other end of the row. */
-export function TabHeader(props: PropsWithChildren<{ title: string; subtitle?: string }>): ReactElement {
+export function TabHeader(
+  props: PropsWithChildren<{ title: string; subtitle?: string; badge?: ReactNode }>,
+): ReactElement {
   return (
     <View className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-3 px-4 pb-1 pt-2">
       <View className="shrink">
@@ -35,9 +37,12 @@ export function TabHeader(props: PropsWithChildren<{ title: string; subtitle?: s
           {props.title}
         </AppText>
         {props.subtitle ? (
-          <AppText size="caption" color="textSecondary">
-            {props.subtitle}
-          </AppText>
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            <AppText size="caption" color="textSecondary">
+              {props.subtitle}
+            </AppText>
+            {props.badge}
+          </View>
         ) : null}
       </View>
       {props.children}

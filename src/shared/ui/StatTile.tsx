@@ -20,10 +20,7 @@ export function StatTile({ label, value, color, isCard }: StatTileProps): ReactE
     <View
       accessible
       aria-label={`${label}: ${value}`}
-      className={clsx(
-        'min-w-[28%] grow',
-        isCard ? [CARD_CLASS, 'px-4 py-3'] : 'rounded-tile bg-surfaceInset px-3 py-2',
-      )}
+      className={clsx('grow', isCard ? [CARD_CLASS, 'px-4 py-3'] : 'rounded-tile bg-surfaceInset px-2.5 py-2')}
     >
       <AppText size="caption" color="textSecondary">
         {label}

@@ -1,5 +1,6 @@
+import { useBottomSheetInternal } from '@gorhom/bottom-sheet';
 import { clsx } from 'clsx';
-import { type ComponentType, type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 
 import { useIsRightToLeft } from '../i18n';
@@ -13,8 +14,6 @@ export interface TextFieldProps extends TextInputProps {
   error?: string | null;
   leading?: ReactNode;
   trailing?: ReactNode;
-  /** Within a Sheet, pass BottomSheetTextInput, which keeps the sheet above the keyboard. */
-  inputComponent?: ComponentType<TextInputProps>;
   ref?: Ref<TextInput>;
 }
 
@@ -24,13 +23,14 @@ export function TextField({
   error,
   leading,
   trailing,
-  inputComponent: Input = TextInput,
   style,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps): ReactElement {
   const colors = useColors();
+  // A sheet rises above the keyboard once it knows that one of its fields has the focus.
+  const sheetKeyboardState = useBottomSheetInternal(true)?.animatedKeyboardState;
   const [isFocused, setIsFocused] = useState(false);
   const inputStyle = {
     flex: 1,
@@ -57,13 +57,14 @@ export function TextField({
         )}
       >
         {leading}
-        <Input
+        <TextInput
           aria-label={label}
           placeholderTextColor={colors.textSecondary}
           keyboardAppearance={useThemeScheme()}
           style={[inputStyle, style]}
           onFocus={event => {
             setIsFocused(true);
+            sheetKeyboardState?.set({ ...sheetKeyboardState.get(), target: event.nativeEvent.target });
             onFocus?.(event);
           }}
           onBlur={event => {

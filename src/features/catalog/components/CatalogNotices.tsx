@@ -13,8 +13,10 @@ export function SampleBadge(): ReactElement | null {
 }
 
 /** Shows the data date while the server cannot be reached, and is otherwise empty. */
-export function OfflineNotice(): ReactElement | null {
+export function OfflineNotice({ className }: { className?: string }): ReactElement | null {
   const { t } = useTranslation('catalog');
   const date = useFormatters().formatDate(useCatalog().asOf);
-  return useIsCatalogOffline() ? <Notice icon={CloudOff} text={t('offline', { date })} isCentered /> : null;
+  return useIsCatalogOffline() ? (
+    <Notice icon={CloudOff} text={t('offline', { date })} isCentered className={className} testID="offline-notice" />
+  ) : null;
 }

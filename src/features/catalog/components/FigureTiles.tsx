@@ -11,7 +11,7 @@ export function FigureTiles({ figures }: { figures: PriceFigures | null }): Reac
   const { t } = useTranslation('catalog');
   const text = useCatalogText();
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-1.5">
       <StatTile label={t('figures.RENT')} value={text.formatPrice(figures, 'RENT')} />
       <StatTile label={t('figures.BUY')} value={text.formatPrice(figures, 'BUY')} />
       <StatTile

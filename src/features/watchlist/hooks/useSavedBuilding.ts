@@ -27,7 +27,7 @@ export function useSavedBuilding(building: Building): SavedBuilding {
     if (isSaved) {
       service.removeBuilding(building.id).catch(showSaveFailure);
     } else if (limit !== null && items.length >= limit) {
-      requestUpgrade('WATCHLIST_LIMIT', saveBuilding);
+      requestUpgrade('WATCHLIST_LIMIT', saveBuilding, items.length);
     } else {
       saveBuilding();
     }
