@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">BurjLens</string>
+    <string name="app_name" translatable="false">BurjLens</string>
 </resources>
