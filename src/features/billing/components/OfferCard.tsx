@@ -3,14 +3,11 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
 import { AppText, Badge, Icon } from '../../../shared/ui';
 import type { Offer } from '../domain/offers';
 import { PRODUCTS, WATCHLIST_LIMITS } from '../domain/plans';
-
-// Below this width in points of unscaled text, the price goes under the name.
-const MIN_SIDE_BY_SIDE_WIDTH = 300;
 
 interface OfferCardProps {
   offer: Offer;
@@ -22,8 +19,6 @@ interface OfferCardProps {
 
 export function OfferCard({ offer, savingPercent, isSelected, isDisabled, onSelect }: OfferCardProps): ReactElement {
   const { t } = useTranslation('billing');
-  const { width, fontScale } = useWindowDimensions();
-  const isStacked = width / fontScale < MIN_SIDE_BY_SIDE_WIDTH;
   const { plan, period } = PRODUCTS[offer.planId];
   const name = t(`offerNames.${period}`, { plan: t(`planNames.${plan}`) });
   const summary = t(`summaries.${plan}`, { limit: WATCHLIST_LIMITS.PRO });
@@ -45,19 +40,19 @@ export function OfferCard({ offer, savingPercent, isSelected, isDisabled, onSele
       )}
     >
       <Icon icon={isSelected ? CircleCheck : Circle} size={24} color={isSelected ? 'brand' : 'textSecondary'} />
-      <View className={clsx('flex-1 gap-2', !isStacked && 'flex-row items-center')}>
-        <View className={clsx(!isStacked && 'flex-1')}>
-          <View className="flex-row flex-wrap items-center gap-x-1.5">
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-start gap-x-2">
+          <View className="min-w-[45%] flex-1 flex-row flex-wrap items-center gap-x-1.5">
             <AppText weight="SemiBold">{name}</AppText>
             {saving && <Badge label={saving} />}
           </View>
-          <AppText size="caption" color="textSecondary">
-            {summary}
-          </AppText>
-        </View>
-        <View className={isStacked ? 'items-start' : 'items-end'}>
           <AppText size="large" weight="Bold">
             {offer.displayPrice}
+          </AppText>
+        </View>
+        <View className="flex-row gap-1">
+          <AppText size="caption" color="textSecondary" className="flex-1">
+            {summary}
           </AppText>
           <AppText size="caption" color="textSecondary">
             {periodText}

@@ -49,8 +49,8 @@ export function OfferList({ paywall }: { paywall: PaywallViewModel }): ReactElem
           />
         ))}
       </View>
-      {offers.length === 1 && <PlanBenefits plan={PRODUCTS[selectedOffer.planId].plan} />}
       {entitlement.plan === 'PRO' && <Notice icon={Info} text={t(`replacement.${entitlement.source}`)} />}
+      {offers.length === 1 && <PlanBenefits plan={PRODUCTS[selectedOffer.planId].plan} />}
     </View>
   );
 }

@@ -32,7 +32,7 @@ export function PaywallFooter({ paywall }: { paywall: PaywallViewModel }): React
   const isPurchasing = runningAction !== null && !isRestoring;
 
   return (
-    <View className="mt-auto gap-2.5">
+    <View className="gap-2.5 px-4 pt-2">
       {outcome && outcome !== 'purchased' && outcome !== 'pending' && outcome !== 'cancelled' && (
         <OutcomeBanner outcome={outcome} />
       )}

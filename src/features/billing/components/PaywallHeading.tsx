@@ -12,7 +12,7 @@ import { AppText, IconTile } from '../../../shared/ui';
 import { FREE_DAILY_PAGE_LIMIT } from '../domain/pageQuota';
 import { type Plan, WATCHLIST_LIMITS } from '../domain/plans';
 
-// On a shorter screen, the offers need the room of the icon and the large title.
+// In points of unscaled text. Below it the offers need the room of the icon and the large title.
 const MIN_FULL_HEADING_HEIGHT = 720;
 
 const ICONS: Record<PaywallReason, LucideIcon> = {
@@ -24,12 +24,13 @@ const ICONS: Record<PaywallReason, LucideIcon> = {
 
 export function PaywallHeading({ reason, plan }: { reason: PaywallReason; plan: Plan }): ReactElement {
   const { t } = useTranslation('billing');
-  const isCompact = useWindowDimensions().height < MIN_FULL_HEADING_HEIGHT;
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_FULL_HEADING_HEIGHT;
   const limit = reason === 'PAGE_LIMIT' ? FREE_DAILY_PAGE_LIMIT : WATCHLIST_LIMITS[plan];
   const proTopic = reason === 'WATCHLIST_LIMIT' ? 'PRO_WATCHLIST_LIMIT' : 'PRO_UPGRADE';
   const topic = plan === 'PRO' ? proTopic : reason;
   return (
-    <View className="gap-2">
+    <View className={isCompact ? 'gap-1' : 'gap-3 pb-1'}>
       {!isCompact && <IconTile icon={ICONS[reason]} size="large" />}
       <AppText role="heading" size={isCompact ? 'heading' : 'title'} weight="Bold" maxFontSizeMultiplier={1.3}>
         {t(`reasons.${topic}.title`, { limit })}

@@ -30,6 +30,8 @@ export function PlanCard(): ReactElement {
   const remainingCount = useRemainingPageCount();
   const requestUpgrade = useRequestUpgrade();
   const isFree = plan === 'FREE';
+  const planName = t(`planNames.${plan}`);
+  const title = period === 'NONE' ? planName : t(`offerNames.${period}`, { plan: planName });
   const summary = isFree
     ? t('planCard.remainingPages', { remainingCount, limit: FREE_DAILY_PAGE_LIMIT })
     : t(`summaries.${plan}`, { limit: WATCHLIST_LIMITS.PRO });
@@ -39,7 +41,7 @@ export function PlanCard(): ReactElement {
       <View className="flex-row items-center gap-3">
         {!isFree && <IconTile icon={Gem} tone="positive" />}
         <View className="flex-1">
-          <AppText weight="SemiBold">{t(`planCard.titles.${period}`, { plan: t(`planNames.${plan}`) })}</AppText>
+          <AppText weight="SemiBold">{title}</AppText>
           <AppText size="caption" color="textSecondary">
             {summary}
           </AppText>

@@ -3,7 +3,7 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button, EmptyState, IconButton, Screen } from '../../../shared/ui';
 import { OfferList } from '../components/OfferList';
@@ -12,10 +12,15 @@ import { PaywallHeading } from '../components/PaywallHeading';
 import { PlanBenefits } from '../components/PlanBenefits';
 import { type PaywallViewModel, usePaywallScreen } from '../hooks/usePaywallScreen';
 
+// In points of unscaled text. Below it a pinned footer would leave no room for the offers.
+const MIN_PINNED_FOOTER_HEIGHT = 500;
+
 function PaywallContent({ paywall }: { paywall: PaywallViewModel }): ReactElement {
   const { t } = useTranslation('billing');
   const { reason, entitlement, close } = paywall;
   const { plan } = entitlement;
+  const { height, fontScale } = useWindowDimensions();
+  const isFooterPinned = height / fontScale >= MIN_PINNED_FOOTER_HEIGHT;
 
   if (paywall.isLimitLifted && plan !== 'FREE') {
     return (
@@ -39,12 +44,18 @@ function PaywallContent({ paywall }: { paywall: PaywallViewModel }): ReactElemen
     );
   }
 
+  const footer = <PaywallFooter paywall={paywall} />;
   return (
-    <ScrollView contentContainerClassName="w-full max-w-[520px] grow gap-4 self-center px-4 pb-1">
-      <PaywallHeading reason={reason} plan={plan} />
-      <OfferList paywall={paywall} />
-      <PaywallFooter paywall={paywall} />
-    </ScrollView>
+    <View className="w-full max-w-[520px] flex-1 self-center">
+      <ScrollView>
+        <View className="gap-4 px-4 pb-3">
+          <PaywallHeading reason={reason} plan={plan} />
+          <OfferList paywall={paywall} />
+        </View>
+        {!isFooterPinned && footer}
+      </ScrollView>
+      {isFooterPinned && footer}
+    </View>
   );
 }
 

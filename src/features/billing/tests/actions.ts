@@ -1,6 +1,7 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 
-import { createTestDevice, launchApp, openTab, type TestDevice } from '../../../../dev/jest/testDevice';
+import { press, searchFor } from '../../../../dev/jest/interactions';
+import { createTestDevice, launchApp, type TestDevice } from '../../../../dev/jest/testDevice';
 import type { FakeOptions } from '../../../../dev/fakeOptions';
 import type { Container } from '../../../shared/di';
 import { WATCHLIST_SERVICE } from '../../watchlist';
@@ -16,8 +17,7 @@ export async function launchWithOptions(options: FakeOptions = {}): Promise<Laun
 }
 
 export async function pressButton(name: string | RegExp): Promise<void> {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await press(await screen.findByRole('button', { name }));
 }
 
 /** Requests the page of "Test Tower <towerNumber>", as a shared link does. */
@@ -48,8 +48,7 @@ export async function fillWatchlist(container: Container, savedCount: number): P
 }
 
 export async function saveFromSearch(towerNumber: number): Promise<void> {
-  await openTab('Search');
-  fireEvent.changeText(await screen.findByTestId('search-field'), `Test Tower ${towerNumber}`);
+  await searchFor(`Test Tower ${towerNumber}`);
   await pressButton(`Save Test Tower ${towerNumber}`);
 }
 
