@@ -9,7 +9,7 @@ function createQueryClient(): QueryClient {
     defaultOptions: {
       // Queries read the device's copy first, so they run offline too. The API client does the retrying.
       queries: { staleTime: Infinity, retry: false, networkMode: 'always' },
-      mutations: { networkMode: 'always' },
+      mutations: { networkMode: 'always', gcTime: 0 },
     },
   });
 }
@@ -24,6 +24,8 @@ export function QueryProvider({ container, children }: PropsWithChildren<{ conta
       ),
     [container, queryClient],
   );
+
+  useEffect(() => () => queryClient.clear(), [queryClient]);
 
   return <QueryClientProvider client={queryClient}>{children}</QueryClientProvider>;
 }
