@@ -1,4 +1,4 @@
-import { createContext, type ReactElement, useContext, useEffect, useMemo, useRef, useState } from 'react';
+import { createContext, type ReactElement, useContext, useEffect, useMemo, useState } from 'react';
 import { PanResponder, Pressable, StyleSheet, View } from 'react-native';
 import { createStore, type StoreApi, useStore } from 'zustand';
 
@@ -20,7 +20,7 @@ const DRAG_THRESHOLD_PT = 4;
 const WHEEL_DELTA_PER_ZOOM_LEVEL = 240;
 const NO_OFFSET = { x: 0, y: 0 };
 
-const MapContext = createContext<{ viewport: Viewport; isDragRef: { current: boolean } } | null>(null);
+const ViewportContext = createContext<Viewport | null>(null);
 
 function isDrag(dx: number, dy: number): boolean {
   return Math.hypot(dx, dy) > DRAG_THRESHOLD_PT;
@@ -31,9 +31,7 @@ function FakeMapView({ renderer, ...props }: MapViewProps & { renderer: FakeMapR
   const { width, height } = size;
   const camera = useStore(renderer.camera);
   const [dragOffset, setDragOffset] = useState<Point>(NO_OFFSET);
-  // A mouse drag that starts on a marker ends with a click on it.
-  const isDragRef = useRef(false);
-  const context = useMemo(() => ({ viewport: { ...camera, width, height }, isDragRef }), [camera, width, height]);
+  const viewport = useMemo(() => ({ ...camera, width, height }), [camera, width, height]);
 
   useEffect(() => renderer.camera.subscribe(onCameraIdle), [renderer, onCameraIdle]);
   useEffect(() => renderer.moveCamera(targetCamera), [renderer, targetCamera]);
@@ -41,17 +39,17 @@ function FakeMapView({ renderer, ...props }: MapViewProps & { renderer: FakeMapR
   const panResponder = useMemo(
     () =>
       PanResponder.create({
-        onStartShouldSetPanResponderCapture: () => (isDragRef.current = false),
+        onStartShouldSetPanResponderCapture: () => (renderer.isDragging = false),
         onStartShouldSetPanResponder: () => true,
         onMoveShouldSetPanResponderCapture: (_event, { dx, dy }) => isDrag(dx, dy),
         onPanResponderTerminationRequest: () => false,
         onPanResponderMove(_event, { dx, dy }) {
-          isDragRef.current ||= isDrag(dx, dy);
+          renderer.isDragging ||= isDrag(dx, dy);
           setDragOffset({ x: dx, y: dy });
         },
         onPanResponderRelease(_event, { dx, dy }) {
           setDragOffset(NO_OFFSET);
-          if (isDragRef.current) {
+          if (renderer.isDragging) {
             renderer.dragBy({ x: dx, y: dy });
           } else {
             onPress();
@@ -71,26 +69,32 @@ function FakeMapView({ renderer, ...props }: MapViewProps & { renderer: FakeMapR
   return (
     <View testID="map-view" style={[styles.map, background]} {...panResponder.panHandlers} {...wheelHandler}>
       <View style={[StyleSheet.absoluteFill, translation]}>
-        <MapCanvas viewport={context.viewport} outlines={outlines} selectedOutlineId={selectedOutlineId} />
-        <MapContext value={context}>{children}</MapContext>
+        <MapCanvas viewport={viewport} outlines={outlines} selectedOutlineId={selectedOutlineId} />
+        <ViewportContext value={viewport}>{children}</ViewportContext>
       </View>
     </View>
   );
 }
 
-function FakeMarker({ coordinate, label, zIndex, testID, onPress, children }: MarkerProps): ReactElement {
-  const { viewport, isDragRef } = useContext(MapContext)!;
-  const { x, y } = projectToView(coordinate, viewport);
+/** Only this renders again when the camera moves. */
+function MarkerPosition({ coordinate, zIndex, children }: Pick<MarkerProps, 'coordinate' | 'zIndex' | 'children'>) {
+  const { x, y } = projectToView(coordinate, useContext(ViewportContext)!);
+  return <View style={[styles.marker, { left: x, top: y, zIndex }]}>{children}</View>;
+}
+
+function FakeMarker({ renderer, ...props }: MarkerProps & { renderer: FakeMapRenderer }): ReactElement {
+  const { coordinate, label, zIndex, testID, onPress, children } = props;
   return (
-    <Pressable
-      role={onPress ? 'button' : 'img'}
-      aria-label={label}
-      testID={testID}
-      style={[styles.marker, { left: x, top: y, zIndex }]}
-      onPress={() => !isDragRef.current && onPress?.()}
-    >
-      {children}
-    </Pressable>
+    <MarkerPosition coordinate={coordinate} zIndex={zIndex}>
+      <Pressable
+        role={onPress ? 'button' : 'img'}
+        aria-label={label}
+        testID={testID}
+        onPress={() => !renderer.isDragging && onPress?.()}
+      >
+        {children}
+      </Pressable>
+    </MarkerPosition>
   );
 }
 
@@ -98,7 +102,9 @@ function FakeMarker({ coordinate, label, zIndex, testID, onPress, children }: Ma
 export class FakeMapRenderer {
   readonly camera: StoreApi<MapCamera> = createStore(() => EMIRATE_CAMERAS.DXB);
   readonly MapView = (props: MapViewProps): ReactElement => <FakeMapView {...props} renderer={this} />;
-  readonly Marker = FakeMarker;
+  readonly Marker = (props: MarkerProps): ReactElement => <FakeMarker {...props} renderer={this} />;
+  /** Stays true until the next touch, because a mouse drag that starts on a marker ends with a click on it. */
+  isDragging = false;
 
   moveCamera({ center, zoom }: MapCamera): void {
     this.camera.setState({ center, zoom: clampZoom(zoom) });

@@ -1,8 +1,7 @@
 import type { LocationService, Position } from '../../../shared/device';
-import { isInBounds } from '../../../shared/geo';
+import { isInsideUae } from '../../../shared/geo';
 
 export const POSITION_TIMEOUT_MS = 15_000;
-const UAE_BOUNDS = { south: 22.6, west: 51.55, north: 26.1, east: 56.4 };
 
 export type LocationFailure = 'PERMISSION_REFUSED' | 'UNAVAILABLE' | 'OUTSIDE_UAE';
 
@@ -38,5 +37,5 @@ export async function locateUser(
   if (!position) {
     return 'UNAVAILABLE';
   }
-  return isInBounds(position, UAE_BOUNDS) ? position : 'OUTSIDE_UAE';
+  return isInsideUae(position) ? position : 'OUTSIDE_UAE';
 }

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -35,7 +35,7 @@ function EmirateChips({ emirateInView, onEmiratePress }: MapHeaderProps): ReactE
 }
 
 /** The controls and notices that float over the top of the map. Touches between them reach the map. */
-export function MapHeader(props: MapHeaderProps): ReactElement {
+export const MapHeader = memo(function MapHeaderContent(props: MapHeaderProps): ReactElement {
   const position = { paddingTop: useSafeAreaInsets().top + 8 };
   const isOffline = useIsCatalogOffline();
   return (
@@ -55,7 +55,7 @@ export function MapHeader(props: MapHeaderProps): ReactElement {
       </View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   controls: { pointerEvents: 'box-none' },

@@ -11,7 +11,14 @@ type PriceProps = Omit<MarkerText, 'label'>;
 
 /** The native map clips a marker to its bounds, so they include the shadow. They are also the touch target. */
 function MarkerFrame({ children }: PropsWithChildren): ReactElement {
-  return <View className="min-h-11 min-w-11 items-center justify-center p-1.5">{children}</View>;
+  return (
+    <DirectionView
+      direction={useIsRightToLeft() ? 'rtl' : 'ltr'}
+      className="min-h-11 min-w-11 items-center justify-center p-1.5"
+    >
+      {children}
+    </DirectionView>
+  );
 }
 
 function MarkerLabel(props: AppTextProps): ReactElement {
@@ -20,7 +27,7 @@ function MarkerLabel(props: AppTextProps): ReactElement {
 
 function PriceLine({ price, unitType, isOnFill }: PriceProps & { isOnFill: boolean }): ReactElement {
   return (
-    <DirectionView direction={useIsRightToLeft() ? 'rtl' : 'ltr'} className="flex-row items-baseline gap-1">
+    <View className="flex-row items-baseline gap-1">
       <MarkerLabel size="label" weight="Bold" color={isOnFill ? 'onFill' : 'textPrimary'}>
         {price}
       </MarkerLabel>
@@ -29,7 +36,7 @@ function PriceLine({ price, unitType, isOnFill }: PriceProps & { isOnFill: boole
           {unitType}
         </MarkerLabel>
       )}
-    </DirectionView>
+    </View>
   );
 }
 

@@ -1,6 +1,6 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
+import { memo, type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 
 import { useColors } from '../../../shared/ui';
@@ -34,7 +34,7 @@ function useAndroidBackButton(onPress: (() => void) | null): void {
 }
 
 /** It has no backdrop, so the map above it stays usable. */
-export function SummarySheet(props: SummarySheetProps): ReactElement | null {
+export const SummarySheet = memo(function SummarySheetContent(props: SummarySheetProps): ReactElement | null {
   const { summary, maxHeight, onOpenBuilding, onClose, onHeightChange } = props;
   const colors = useColors();
   const sheetRef = useRef<BottomSheet>(null);
@@ -79,7 +79,7 @@ export function SummarySheet(props: SummarySheetProps): ReactElement | null {
       </BottomSheetScrollView>
     </BottomSheet>
   );
-}
+});
 
 const styles = StyleSheet.create({
   background: {

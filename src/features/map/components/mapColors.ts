@@ -22,7 +22,7 @@ export const MAP_COLORS: Record<ColorScheme, MapPalette> = {
     park: '#dcecdc',
     road: '#ffffff',
     highway: '#ffffff',
-    building: '#dde3ec',
+    building: '#d8dfe9',
     label: '#5b6b82',
     outlineFill: '#d3dbe7',
     outlineStroke: '#b9c5d6',

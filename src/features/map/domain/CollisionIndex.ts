@@ -1,15 +1,16 @@
 import type { Point, Size } from './viewport';
 
 // No marker is larger, so two boxes can overlap only if their centres are in the same or in adjacent buckets.
-const BUCKET_SIZE_PT = 192;
-const BUCKET_COLUMN_COUNT = 2 ** 20;
+const BUCKET_WIDTH_PT = 168;
+const BUCKET_HEIGHT_PT = 72;
+const BUCKET_COLUMN_COUNT = 2 ** 21;
 const NEIGHBOR_OFFSETS = [0, -1, 1].flatMap(row => [0, -1, 1].map(column => row * BUCKET_COLUMN_COUNT + column));
 
 /** A rectangle by its centre, in points from the world's north-west corner. */
 export type Box = Point & Size;
 
 function getBucketId({ x, y }: Point): number {
-  return Math.floor(y / BUCKET_SIZE_PT) * BUCKET_COLUMN_COUNT + Math.floor(x / BUCKET_SIZE_PT);
+  return Math.floor(y / BUCKET_HEIGHT_PT) * BUCKET_COLUMN_COUNT + Math.floor(x / BUCKET_WIDTH_PT);
 }
 
 /** The boxes of the markers that are already laid out. */
@@ -29,14 +30,23 @@ export class CollisionIndex<Item extends Box = Box> {
     }
   }
 
+  /** Returns false, and adds nothing, if `item` overlaps another. */
+  addIfFree(item: Item): boolean {
+    const isFree = !this.findOverlap(item);
+    if (isFree) {
+      this.add(item);
+    }
+    return isFree;
+  }
+
   /** Returns the earliest added item that overlaps `box`. */
   findOverlap(box: Box): Item | undefined {
-    return this.buckets
-      .get(getBucketId(box))
-      ?.find(
-        item =>
-          Math.abs(item.x - box.x) * 2 < item.width + box.width &&
-          Math.abs(item.y - box.y) * 2 < item.height + box.height,
-      );
+    const { x, y, width, height } = box;
+    for (const item of this.buckets.get(getBucketId(box)) ?? []) {
+      if (Math.abs(item.y - y) < (item.height + height) / 2 && Math.abs(item.x - x) < (item.width + width) / 2) {
+        return item;
+      }
+    }
+    return undefined;
   }
 }

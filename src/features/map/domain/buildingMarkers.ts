@@ -1,6 +1,5 @@
 import { type Coordinate, type MercatorPoint, projectToMercator, unprojectFromMercator } from '../../../shared/geo';
-import { getStatistics, type PricedBuilding } from '../../catalog';
-import type { PriceMode } from '../../settings';
+import type { Building, PricedBuilding } from '../../catalog';
 import { type Box, CollisionIndex } from './CollisionIndex';
 import { getWorldSize, MAX_ZOOM, type Size } from './viewport';
 
@@ -9,12 +8,15 @@ export const MAX_PRICE_MARKER_COUNT = 60;
 export const MAX_DOT_COUNT = 120;
 
 /** Keeps each dot outside its neighbours' 44 pt touch targets. */
-const DOT_SPACING_PT = 30;
+const DOT_SPACING_PT = 28;
 const DOT_FOOTPRINT: Size = { width: DOT_SPACING_PT, height: DOT_SPACING_PT };
+/** A price marker is drawn over dots and reserves its own touch target, so a dot's centre only has to clear it. */
+const DOT_CLEARANCE: Size = { width: 4, height: 4 };
 const SAMPLE_COLUMN_COUNT = 2 ** 23;
 
 // Heights in metres break ties, so each step is above the tallest building's.
-const AGGREGATION_PRIORITIES = { BUILDING: 6000, PROJECT: 4000, AREA: 2000 };
+const OWN_PRICE_PRIORITY = 4000;
+const AREA_PRICE_PRIORITY = 2000;
 const NAME_PRIORITY = 1000;
 
 export interface BuildingMarker {
@@ -36,17 +38,15 @@ interface LayoutOptions {
   zoom: number;
   priceMarkerSize: Size;
   /** Its marker is drawn apart from the others, which keep clear of it. */
-  selectedBuilding: PricedBuilding['building'] | null;
+  selectedBuilding: Building | null;
 }
 
 /** A building's own price outranks its area's, then a name, then height. */
-export function createCandidate(item: PricedBuilding, priceMode: PriceMode): MarkerCandidate {
-  const { building, figures } = item;
-  const statistics = figures && getStatistics(figures, priceMode);
+export function createCandidate(item: PricedBuilding, isAreaLevel: boolean): MarkerCandidate {
+  const { building, amountAed } = item;
+  const pricePriority = isAreaLevel ? AREA_PRICE_PRIORITY : OWN_PRICE_PRIORITY;
   const priority =
-    (statistics ? AGGREGATION_PRIORITIES[statistics.aggregationLevel] : 0) +
-    (building.name ? NAME_PRIORITY : 0) +
-    (building.heightM ?? 0);
+    (amountAed === null ? 0 : pricePriority) + (building.name ? NAME_PRIORITY : 0) + (building.heightM ?? 0);
   return { item, coordinate: building, point: projectToMercator(building), priority };
 }
 
@@ -74,31 +74,24 @@ export function layOutBuildingMarkers(candidates: MarkerCandidate[], options: La
   const { zoom, priceMarkerSize, selectedBuilding } = options;
   const worldSize = getWorldSize(zoom);
   const isMaxZoom = zoom >= MAX_ZOOM;
-  const collisionIndex = new CollisionIndex();
+  const priceBoxes = new CollisionIndex();
+  const dotBoxes = new CollisionIndex();
 
   function createBox({ x, y }: MercatorPoint, { width, height }: Size): Box {
     return { x: x * worldSize, y: y * worldSize, width, height };
   }
 
-  function reserveIfFree(box: Box): boolean {
-    const isFree = !collisionIndex.findOverlap(box);
-    if (isFree) {
-      collisionIndex.add(box);
-    }
-    return isFree;
-  }
-
   /** The map cannot zoom in to separate buildings at one address, so their markers form a column. */
   function stackMarker(candidate: MarkerCandidate): BuildingMarker {
     const box = createBox(candidate.point, priceMarkerSize);
-    while (!reserveIfFree(box)) {
+    while (!priceBoxes.addIfFree(box)) {
       box.y += box.height / 4;
     }
     return { item: candidate.item, coordinate: unprojectFromMercator({ x: candidate.point.x, y: box.y / worldSize }) };
   }
 
   if (selectedBuilding) {
-    collisionIndex.add(createBox(projectToMercator(selectedBuilding), priceMarkerSize));
+    priceBoxes.add(createBox(projectToMercator(selectedBuilding), priceMarkerSize));
   }
   const priceBudget = MAX_PRICE_MARKER_COUNT - (selectedBuilding ? 1 : 0);
   const rankedCandidates = (isMaxZoom ? candidates : sampleCandidates(candidates, worldSize))
@@ -114,7 +107,7 @@ export function layOutBuildingMarkers(candidates: MarkerCandidate[], options: La
     } else if (
       isPriced &&
       priceMarkers.length < priceBudget &&
-      reserveIfFree(createBox(candidate.point, priceMarkerSize))
+      priceBoxes.addIfFree(createBox(candidate.point, priceMarkerSize))
     ) {
       priceMarkers.push(candidate);
     } else {
@@ -124,7 +117,11 @@ export function layOutBuildingMarkers(candidates: MarkerCandidate[], options: La
 
   const dots: BuildingMarker[] = [];
   for (const candidate of remainder) {
-    if (dots.length < MAX_DOT_COUNT && reserveIfFree(createBox(candidate.point, DOT_FOOTPRINT))) {
+    if (
+      dots.length < MAX_DOT_COUNT &&
+      !priceBoxes.findOverlap(createBox(candidate.point, DOT_CLEARANCE)) &&
+      dotBoxes.addIfFree(createBox(candidate.point, DOT_FOOTPRINT))
+    ) {
       dots.push(candidate);
     }
   }

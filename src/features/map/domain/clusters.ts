@@ -1,6 +1,4 @@
-import { groupBy } from '../../../shared/collections';
 import { type Coordinate, unprojectFromMercator } from '../../../shared/geo';
-import type { PricedBuilding, PriceFigures } from '../../catalog';
 import type { GridCell } from './buildingGrid';
 import { type Box, CollisionIndex } from './CollisionIndex';
 import {
@@ -14,7 +12,7 @@ import {
 } from './viewport';
 
 /** An expanded cluster leaves this much of the view free, for its markers and the controls. */
-const EXPANSION_MARGIN: Size = { width: 120, height: 280 };
+const EXPANSION_MARGIN: Size = { width: 120, height: 360 };
 const MAX_EXPANSION_ZOOM = MIN_UNCLUSTERED_ZOOM + 2;
 
 export interface Cluster {
@@ -23,11 +21,6 @@ export interface Cluster {
   coordinate: Coordinate;
   cells: GridCell[];
   buildingCount: number;
-}
-
-export interface TypicalPrice {
-  unitType: Pick<PriceFigures, 'bedroom' | 'isStudio'>;
-  amountAed: number;
 }
 
 /** Each cell, the fullest first, starts a cluster unless its marker would overlap one that it can join instead. */
@@ -49,18 +42,6 @@ export function createClusters(cells: GridCell[], zoom: number, { width, height 
   return clusters;
 }
 
-/** Returns the lower median of the most common unit type, so that the figure never mixes studios with 3BRs. */
-export function computeTypicalPrice(items: PricedBuilding[]): TypicalPrice | null {
-  const pricedItems = items.filter(item => item.amountAed !== null);
-  const groups = groupBy(pricedItems, ({ figures }) => figures!.isStudio || figures!.bedroom);
-  const [largestGroup] = [...groups.values()].sort((first, second) => second.length - first.length);
-  if (!largestGroup) {
-    return null;
-  }
-  const amounts = new Float64Array(largestGroup.map(item => item.amountAed!)).sort();
-  return { unitType: largestGroup[0].figures!, amountAed: amounts[Math.floor((amounts.length - 1) / 2)] };
-}
-
 /** Returns the camera that shows all of the cluster's cells, at least one zoom level closer. */
 export function createExpansionCamera({ cells }: Cluster, viewport: Viewport): MapCamera {
   const xs = cells.map(cell => cell.point.x);
@@ -68,7 +49,7 @@ export function createExpansionCamera({ cells }: Cluster, viewport: Viewport): M
   const [west, east, north, south] = [Math.min(...xs), Math.max(...xs), Math.min(...ys), Math.max(...ys)];
   const fittingZoom = Math.min(
     getZoomForSpan(east - west, viewport.width - EXPANSION_MARGIN.width),
-    getZoomForSpan(south - north, Math.max(viewport.height - EXPANSION_MARGIN.height, viewport.height / 2)),
+    getZoomForSpan(south - north, Math.max(viewport.height - EXPANSION_MARGIN.height, viewport.height / 3)),
     MAX_EXPANSION_ZOOM,
   );
   return {

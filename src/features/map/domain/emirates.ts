@@ -5,8 +5,8 @@ import type { MapCamera } from './viewport';
 
 /** Each shows the emirate's apartment districts on a phone. */
 export const EMIRATE_CAMERAS: Record<Emirate, MapCamera> = {
-  DXB: { center: { lat: 25.17, lon: 55.272 }, zoom: 10.5 },
-  AUH: { center: { lat: 24.48, lon: 54.475 }, zoom: 10.5 },
+  DXB: { center: { lat: 25.15, lon: 55.222 }, zoom: 11 },
+  AUH: { center: { lat: 24.48, lon: 54.49 }, zoom: 10.5 },
   SHJ: { center: { lat: 25.335, lon: 55.415 }, zoom: 12 },
   AJM: { center: { lat: 25.4, lon: 55.475 }, zoom: 12 },
   RAK: { center: { lat: 25.745, lon: 55.88 }, zoom: 10.5 },

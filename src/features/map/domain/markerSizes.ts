@@ -7,7 +7,7 @@ export const MAX_MARKER_FONT_SCALE = 1.2;
 // The widest text of each kind in points, with the marker's padding and a gap to its neighbour.
 const WIDTHS: Record<Language, { price: number; unitType: number; buildingCount: number }> = {
   en: { price: 78, unitType: 32, buildingCount: 100 },
-  ar: { price: 100, unitType: 34, buildingCount: 84 },
+  ar: { price: 100, unitType: 40, buildingCount: 84 },
 };
 const PRICE_MARKER_HEIGHT = 44;
 const CLUSTER_MARKER_HEIGHT = 56;

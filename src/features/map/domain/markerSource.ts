@@ -1,10 +1,10 @@
 import { isInBounds } from '../../../shared/geo';
-import { type Building, type Catalog, priceBuilding } from '../../catalog';
-import type { PriceSelection } from '../../settings';
+import type { Building, PricedBuilding, PriceFigures } from '../../catalog';
 import type { BuildingGrid, GridCell } from './buildingGrid';
-import { type BuildingMarkers, createCandidate, layOutBuildingMarkers } from './buildingMarkers';
-import { type Cluster, computeTypicalPrice, createClusters, type TypicalPrice } from './clusters';
+import { type BuildingMarkers, createCandidate, layOutBuildingMarkers, type MarkerCandidate } from './buildingMarkers';
+import { type Cluster, createClusters } from './clusters';
 import type { MarkerSizes } from './markerSizes';
+import { computeTypicalPrice, groupAmounts, type TypicalPrice } from './typicalPrice';
 import { getLayoutZoom, getViewportBounds, MIN_UNCLUSTERED_ZOOM, type Viewport } from './viewport';
 
 /** Markers this far outside the view are drawn too, so that one on its edge is not missing. */
@@ -18,46 +18,53 @@ export interface MarkerLayout extends BuildingMarkers {
   clusters: ClusterMarker[];
 }
 
-/** A marker that stays in view is the same object in each layout, so React can skip it. */
-export type MarkerSource = (viewport: Viewport, selectedBuilding: Building | null) => MarkerLayout;
+/** The catalog's rules for one price selection. */
+export interface Pricing {
+  priceBuilding(building: Building): PricedBuilding;
+  isAreaLevel(figures: PriceFigures): boolean;
+}
+
+/**
+ * No marker is centred within `topInset` points of the view's top, where it would show between the controls. One that
+ * stays in view is the same object in each layout, so React can skip it.
+ */
+export type MarkerSource = (viewport: Viewport, selectedBuilding: Building | null, topInset?: number) => MarkerLayout;
 
 function memoize<Key, Value extends object>(computeValue: (key: Key) => Value): (key: Key) => Value {
   const values = new Map<Key, Value>();
   return key => {
-    const value = values.get(key) ?? computeValue(key);
-    values.set(key, value);
+    let value = values.get(key);
+    if (!value) {
+      value = computeValue(key);
+      values.set(key, value);
+    }
     return value;
   };
 }
 
-/** Prices and clusters are computed when they first come into view, and kept for this price selection. */
-export function createMarkerSource(
-  catalog: Catalog,
-  grid: BuildingGrid,
-  selection: PriceSelection,
-  sizes: MarkerSizes,
-): MarkerSource {
-  const getItems = memoize((cell: GridCell) =>
-    cell.buildings.map(building => priceBuilding(catalog, building, selection)),
-  );
+/** Prices and clusters are computed when they first come into view, and are then kept. */
+export function createMarkerSource(grid: BuildingGrid, pricing: Pricing, sizes: MarkerSizes): MarkerSource {
+  const getAmounts = memoize((cell: GridCell) => groupAmounts(cell.buildings.map(pricing.priceBuilding)));
   const getCandidates = memoize((cell: GridCell) =>
-    getItems(cell).map(item => createCandidate(item, selection.priceMode)),
+    cell.buildings
+      .map(pricing.priceBuilding)
+      .map(item => createCandidate(item, item.figures !== null && pricing.isAreaLevel(item.figures))),
   );
   const getClusters = memoize((zoom: number) => createClusters(grid.cells, zoom, sizes.cluster));
   const getClusterMarker = memoize((cluster: Cluster) => ({
     ...cluster,
-    typicalPrice: computeTypicalPrice(cluster.cells.flatMap(getItems)),
+    typicalPrice: computeTypicalPrice(cluster.cells.map(getAmounts)),
   }));
 
-  return (viewport, selectedBuilding) => {
+  return (viewport, selectedBuilding, topInset = 0) => {
     const zoom = getLayoutZoom(viewport.zoom);
-    const bounds = getViewportBounds(viewport, OVERSCAN_PT);
+    const bounds = { ...getViewportBounds(viewport, OVERSCAN_PT), north: getViewportBounds(viewport, -topInset).north };
 
     if (zoom >= MIN_UNCLUSTERED_ZOOM) {
-      const candidates = grid
-        .listCellsInBounds(bounds)
-        .flatMap(getCandidates)
-        .filter(candidate => isInBounds(candidate.coordinate, bounds));
+      const candidates: MarkerCandidate[] = [];
+      for (const cell of grid.listCellsInBounds(bounds)) {
+        candidates.push(...getCandidates(cell).filter(candidate => isInBounds(candidate.coordinate, bounds)));
+      }
       const markers = layOutBuildingMarkers(candidates, { zoom, priceMarkerSize: sizes.price, selectedBuilding });
       return { clusters: [], ...markers };
     }

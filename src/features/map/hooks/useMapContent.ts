@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLanguage } from '../../../shared/i18n';
 import { type Building, type Emirate, type Outline, useCatalog, useOutlines } from '../../catalog';
@@ -9,10 +10,13 @@ import { findEmirateInView } from '../domain/emirates';
 import { getMarkerSizes } from '../domain/markerSizes';
 import { createMarkerSource, type MarkerLayout } from '../domain/markerSource';
 import { selectOutlines } from '../domain/outlines';
+import { createPricing } from '../domain/pricing';
 import { getViewportBounds, STREET_ZOOM, type Viewport } from '../domain/viewport';
 
 /** A tile holds the outlines whose centre is in it, so a neighbouring tile's can reach into the view. */
 const OUTLINE_OVERSCAN_PT = 96;
+/** The header's two rows of controls, and half of a marker. */
+const HEADER_CLEARANCE_PT = 112;
 
 export interface MapContent {
   markers: MarkerLayout;
@@ -39,14 +43,18 @@ export function useMapContent(viewport: Viewport, selectedBuilding: Building | n
   const selection = usePriceSelection();
   const language = useLanguage();
   const { fontScale } = useWindowDimensions();
+  const topInset = useSafeAreaInsets().top + HEADER_CLEARANCE_PT;
 
   const grid = useMemo(() => createBuildingGrid(catalog.buildings), [catalog]);
   const getMarkers = useMemo(
-    () => createMarkerSource(catalog, grid, selection, getMarkerSizes(selection, language, fontScale)),
+    () => createMarkerSource(grid, createPricing(catalog, selection), getMarkerSizes(selection, language, fontScale)),
     [catalog, grid, selection, language, fontScale],
   );
   return {
-    markers: useMemo(() => getMarkers(viewport, selectedBuilding), [getMarkers, viewport, selectedBuilding]),
+    markers: useMemo(
+      () => getMarkers(viewport, selectedBuilding, topInset),
+      [getMarkers, viewport, selectedBuilding, topInset],
+    ),
     outlines: useVisibleOutlines(viewport),
     emirateInView: useMemo(() => findEmirateInView(grid, viewport), [grid, viewport]),
   };

@@ -51,18 +51,24 @@ export function useMapScreen(): MapViewModel {
     [moveCamera],
   );
 
-  const expandCluster = useCallback(
-    (cluster: Cluster) => {
+  const deselectAndMove = useCallback<MapCameraState['moveCamera']>(
+    createCamera => {
       clearSelection();
-      moveCamera(viewport => createExpansionCamera(cluster, viewport));
+      moveCamera(createCamera);
     },
     [clearSelection, moveCamera],
   );
-
-  const myLocation = useMyLocation(({ lat, lon }) => {
-    clearSelection();
-    moveCamera(viewport => ({ center: { lat, lon }, zoom: Math.max(viewport.zoom, MY_LOCATION_ZOOM) }));
-  });
+  const expandCluster = useCallback(
+    (cluster: Cluster) => deselectAndMove(viewport => createExpansionCamera(cluster, viewport)),
+    [deselectAndMove],
+  );
+  const showEmirate = useCallback(
+    (emirate: Emirate) => deselectAndMove(() => EMIRATE_CAMERAS[emirate]),
+    [deselectAndMove],
+  );
+  const myLocation = useMyLocation(({ lat, lon }) =>
+    deselectAndMove(viewport => ({ center: { lat, lon }, zoom: Math.max(viewport.zoom, MY_LOCATION_ZOOM) })),
+  );
 
   useEffect(() => {
     if (requestedBuildingId === undefined) {
@@ -95,10 +101,7 @@ export function useMapScreen(): MapViewModel {
     selectBuilding,
     clearSelection,
     expandCluster,
-    showEmirate(emirate) {
-      clearSelection();
-      moveCamera(() => EMIRATE_CAMERAS[emirate]);
-    },
+    showEmirate,
     openBuilding: useOpenBuilding(),
   };
 }

@@ -27,14 +27,16 @@ export function useMarkerText(): MarkerTextFormatter {
 
   return useMemo(() => {
     const { priceMode } = selection;
-    const shouldNameUnitType = isUnitTypeAmbiguous(selection);
+    // Arabic has a separator here, without which "103K 1BR" reads as "103 thousand rooms".
+    const formatUnitType = (bedroom: string) =>
+      isUnitTypeAmbiguous(selection) ? t('markerUnitType', { bedroom }) : null;
     return {
       describeBuilding({ building, figures, amountAed }) {
         const label = `${text.getBuildingName(building)}, ${text.describePrice(figures, priceMode)}`;
         if (figures === null || amountAed === null) {
           return { price: null, unitType: null, label };
         }
-        const unitType = shouldNameUnitType ? text.getBedroomName(figures) : null;
+        const unitType = formatUnitType(text.getBedroomName(figures));
         return { price: text.formatShortPrice(figures, priceMode), unitType, label };
       },
       describeCluster({ buildingCount: count, typicalPrice }) {
@@ -46,7 +48,7 @@ export function useMarkerText(): MarkerTextFormatter {
         const amount = formatters.formatAed(typicalPrice.amountAed);
         return {
           price: `~${formatters.formatCompact(typicalPrice.amountAed)}`,
-          unitType: shouldNameUnitType ? bedroom : null,
+          unitType: formatUnitType(bedroom),
           buildingCount,
           label: t(`clusterDescriptions.${priceMode}`, { buildingCount, bedroom, amount }),
         };

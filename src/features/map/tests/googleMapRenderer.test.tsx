@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import NativeMapView, { Marker as NativeMarker, Polygon, type Region } from 'react-native-maps';
 
+import { press } from '../../../../dev/jest/interactions';
 import { createTestDevice } from '../../../../dev/jest/testDevice';
 import { type ColorScheme, ThemeScope } from '../../../shared/ui';
 import type { MapViewProps } from '../application/ports';
@@ -11,7 +12,7 @@ import { getViewportBounds, type MapCamera, offsetCoordinate } from '../domain/v
 import { googleMapRenderer } from '../infrastructure/googleMapRenderer';
 import { FIRST_TOWER, openMap } from './mapDriver';
 
-// The library's own components run. Only its native module and the commands to its native views are replaced.
+// The library's own components run. Only its native module, the native view registry and view commands are replaced.
 jest.mock('react-native-maps/src/specs/NativeAirMapsModule', () => ({}));
 jest.mock('react-native/Libraries/ReactNative/UIManager', () => ({
   __esModule: true,
@@ -227,7 +228,7 @@ describe('a marker', () => {
     await openMapWithMarkers();
     const rentInstances = listMarkerInstances().filter(({ props }) => props.testID.startsWith('map-marker-'));
 
-    await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Buy' })));
+    await press(screen.getByRole('radio', { name: 'Buy' }));
 
     expect(rentInstances.length).toBeGreaterThan(1);
     expect(listMarkerInstances().filter(instance => rentInstances.includes(instance))).toHaveLength(0);

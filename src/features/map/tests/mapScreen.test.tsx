@@ -1,17 +1,19 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
+import { press } from '../../../../dev/jest/interactions';
 import { createTestDevice, launchApp, setOnline } from '../../../../dev/jest/testDevice';
 import { createBuilding, createEstimate, createSnapshot, createStatistics } from '../../../../dev/snapshot.fake';
 import type { Snapshot } from '../../catalog';
+import type { Settings } from '../../settings';
 import { EMIRATE_CAMERAS } from '../domain/emirates';
 import { MAX_ZOOM, STREET_ZOOM } from '../domain/viewport';
 import { FIRST_TOWER, moveCamera, openMap } from './mapDriver';
 
 /** Opens the map on "Test Tower 1", the only building. */
-async function openMapAtTower(fields: Partial<Snapshot> = {}) {
+async function openMapAtTower(fields: Partial<Snapshot> = {}, settings?: Partial<Settings>) {
   const buildings = [createBuilding({ name: 'Test Tower 1', ...FIRST_TOWER })];
   const device = createTestDevice({ snapshot: createSnapshot({ buildings, ...fields }) });
-  await openMap(device);
+  await openMap(device, settings);
   await moveCamera(device, FIRST_TOWER, 13);
   return device;
 }
@@ -19,15 +21,6 @@ async function openMapAtTower(fields: Partial<Snapshot> = {}) {
 async function openSummary() {
   fireEvent.press(screen.getByTestId(/^map-(marker|dot)-way-1$/));
   return within(await screen.findByTestId('map-summary'));
-}
-
-async function selectOption(name: string) {
-  await act(async () => fireEvent.press(await screen.findByRole('radio', { name })));
-}
-
-async function selectBedroom(name: string) {
-  fireEvent.press(screen.getByTestId('bedroom-chip'));
-  await selectOption(name);
 }
 
 describe('markers', () => {
@@ -54,10 +47,14 @@ describe('markers', () => {
     expect(screen.getByTestId('map-marker-way-1')).toHaveTextContent('120K1BR');
   });
 
-  it('show the 2BR price when 2BR is selected', async () => {
-    await openMapAtTower();
+  it('separate the price from the unit type in Arabic', async () => {
+    await openMapAtTower({}, { language: 'ar' });
 
-    await selectBedroom('2BR');
+    expect(screen.getByTestId('map-marker-way-1')).toHaveTextContent('120 ألف· غرفة');
+  });
+
+  it('show the 2BR price when 2BR is selected', async () => {
+    await openMapAtTower({}, { bedroom: 'BR2' });
 
     expect(screen.getByTestId('map-marker-way-1')).toHaveTextContent('170K');
   });
@@ -65,7 +62,7 @@ describe('markers', () => {
   it('show the buy price when Buy is selected', async () => {
     await openMapAtTower();
 
-    await selectOption('Buy');
+    await press(screen.getByRole('radio', { name: 'Buy' }));
 
     expect(screen.getByTestId('map-marker-way-1')).toHaveTextContent('1.50M1BR');
   });
@@ -117,8 +114,7 @@ describe('outlines', () => {
 
 describe('the summary', () => {
   it("shows the selected size's rent, price and yield", async () => {
-    await openMapAtTower();
-    await selectBedroom('2BR');
+    await openMapAtTower({}, { bedroom: 'BR2' });
 
     const summary = await openSummary();
 
@@ -161,8 +157,7 @@ describe('the summary', () => {
   });
 
   it('says why there is no price for the selected size', async () => {
-    await openMapAtTower();
-    await selectBedroom('3BR');
+    await openMapAtTower({}, { bedroom: 'BR3' });
 
     expect((await openSummary()).getByText(/Too few recent 3BR rent contracts/)).toBeOnTheScreen();
   });
