@@ -50,6 +50,12 @@ export default defineConfig<AppOptions>({
   },
   projects: [
     { name: 'journeys', testDir: 'e2e/journeys' },
+    {
+      name: 'timing',
+      testDir: 'bench/screens',
+      // Hermes has no JIT compiler.
+      use: { launchOptions: { executablePath: findChromium(), args: ['--js-flags=--jitless'] } },
+    },
     { name: 'light', testDir: 'e2e/states', use: { deviceScaleFactor: 2 } },
     { name: 'dark', testDir: 'e2e/states', use: { deviceScaleFactor: 2, colorScheme: 'dark' } },
     { name: 'arabic', testDir: 'e2e/states', use: { deviceScaleFactor: 2, language: 'ar' } },
@@ -65,7 +71,7 @@ export default defineConfig<AppOptions>({
       // A development build, so that React's warnings reach the console that the tests watch.
       command: `vite build ${PREVIEW_ARGUMENTS} && vite preview ${PREVIEW_ARGUMENTS} --host 127.0.0.1 --port ${PORTS.preview}`,
       url: `http://127.0.0.1:${PORTS.preview}`,
-      env: { NODE_ENV: 'development' },
+      env: { NODE_ENV: process.env.NODE_ENV ?? 'development' },
     },
   ].map(server => ({ ...server, timeout: STARTUP_TIMEOUT_MS, reuseExistingServer: PORT_OFFSET !== 0 })),
 });

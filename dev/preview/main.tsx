@@ -13,8 +13,9 @@ import { browserStorage } from './browserStorage';
 
 declare global {
   interface Window {
-    /** Browser tests drive the fakes through this. */
+    /** Browser tests drive the fakes through these. */
     fakes: Fakes;
+    storage: typeof browserStorage;
   }
 }
 
@@ -23,6 +24,7 @@ const DEFAULT_API_PORT = 8000;
 const options = Object.fromEntries(new URLSearchParams(location.search));
 const fakes = createFakes(options, browserStorage);
 window.fakes = fakes;
+window.storage = browserStorage;
 
 function updateNetworkStatus(): void {
   fakes.networkStatus.setState({ isOnline: navigator.onLine });
