@@ -58,9 +58,7 @@ export function LabelView({ pricedScene, tracker, viewport, isActive, actions }:
       </GestureDetector>
 
       <View style={[styles.controls, { paddingTop: insets.top + TOP_MARGIN }]}>
-        <View className="px-4">
-          <TopControls onExitDemo={tracker.isDemo ? actions.exitDemo : undefined} />
-        </View>
+        <TopControls onExitDemo={tracker.isDemo ? actions.exitDemo : undefined} />
         <View style={[styles.labelArea, hasTargets && styles.untouchable]} onLayout={model.measureLabelArea}>
           {!hasTargets && !isAligning && <StatusCard name="nothingInRange" actions={actions} />}
           {hasTargets && !isAligning && summary?.labelled.length === 0 && (

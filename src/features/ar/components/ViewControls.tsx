@@ -1,20 +1,25 @@
+import { clsx } from 'clsx';
 import Layers from 'lucide-react-native/icons/layers';
 import List from 'lucide-react-native/icons/list';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 
 import { AppText, Chip, Icon, IconButton, MAX_CONTROL_FONT_SCALE } from '../../../shared/ui';
 import { SampleBadge } from '../../catalog';
 import { BedroomChip, PriceModeControl } from '../../settings';
 import type { ViewSummary } from '../application/ViewTracker';
 
+const NARROW_SCREEN_WIDTH = 360;
+
 export function TopControls({ onExitDemo }: { onExitDemo?: () => void }): ReactElement {
   const { t } = useTranslation('ar');
+  // A second row of controls would cost a small screen one of its labels.
+  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2">
+    <View className={clsx('flex-row flex-wrap items-center', isNarrow ? 'gap-x-1 px-2' : 'gap-x-2 px-4')}>
       <PriceModeControl isFloating />
       <BedroomChip isFloating />
       {onExitDemo && (
@@ -24,11 +29,11 @@ export function TopControls({ onExitDemo }: { onExitDemo?: () => void }): ReactE
           onPress={onExitDemo}
           className="ms-auto min-h-11 justify-center active:opacity-70"
         >
-          <View className="min-h-9 flex-row items-center gap-1 rounded-full bg-warning pe-2.5 ps-3.5">
+          <View className="min-h-9 flex-row items-center gap-1 rounded-full bg-warning px-3">
             <AppText size="label" weight="SemiBold" color="onWarning" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
               {t('demo')}
             </AppText>
-            <Icon icon={X} size={14} color="onWarning" />
+            {!isNarrow && <Icon icon={X} size={14} color="onWarning" />}
           </View>
         </Pressable>
       )}
@@ -85,7 +90,7 @@ export function BottomControls(props: BottomControlsProps): ReactElement {
 /** Text that stays legible over any camera image. */
 export function OverlayText({ text, size }: { text: string; size: 'tiny' | 'label' }): ReactElement {
   return (
-    <View className={`self-center rounded-card bg-screen/75 ${size === 'tiny' ? 'px-2' : 'px-4 py-2'}`}>
+    <View className={clsx('self-center rounded-card bg-screen/75', size === 'tiny' ? 'px-2' : 'px-4 py-2')}>
       <AppText size={size} align="center" maxFontSizeMultiplier={MAX_CONTROL_FONT_SCALE}>
         {text}
       </AppText>

@@ -1,7 +1,7 @@
 import { wrapAngle } from './angles';
 import { formatPolyline, type Projector } from './projection';
 import type { Scene } from './scene';
-import { type BuildingShape, createBuildingShapes, hashCell, sliceColumns } from './skyline';
+import { type BuildingShape, createBuildingShapes, hashCell, MAX_DRAWN_ELEVATION_DEG, sliceColumns } from './skyline';
 import { getColumnBearingDeg, type VisibleSpan } from './visibility';
 
 export const TILE_WIDTH_DEG = 30;
@@ -14,7 +14,7 @@ const GLINTS_PER_COLUMN = 9;
 /** A slice of the demo's horizon. Paths are in points from the spot where its centre meets the horizon. */
 export interface PanoramaTile {
   centerBearingDeg: number;
-  /** Of the tallest building. */
+  /** Above the horizon. */
   height: number;
   shapes: BuildingShape[];
   reflectionPath: string;
@@ -51,13 +51,14 @@ export function createPanoramaTiles({ spansByColumn }: Scene, pointsPerDegree: n
     const startDeg = index * TILE_WIDTH_DEG - TILE_OVERLAP_DEG;
     const columns = sliceColumns(spansByColumn, startDeg, startDeg + TILE_WIDTH_DEG + 2 * TILE_OVERLAP_DEG);
     const topSpans = columns.flatMap(spans => spans.slice(-1));
+    const topDeg = Math.max(0, ...columns.flat().map(span => span.topDeg));
     const project: Projector = (bearingDeg, elevationDeg) => ({
       x: wrapAngle(bearingDeg - centerBearingDeg) * pointsPerDegree,
       y: -elevationDeg * pointsPerDegree,
     });
     return {
       centerBearingDeg,
-      height: Math.ceil(Math.max(0, ...columns.flat().map(span => span.topDeg)) * pointsPerDegree) + 1,
+      height: Math.ceil(Math.min(topDeg, MAX_DRAWN_ELEVATION_DEG) * pointsPerDegree) + 1,
       shapes: createBuildingShapes(columns, project),
       reflectionPath: formatReflection(columns, startDeg, project),
       glintsPath: formatGlints(topSpans, project),

@@ -11,8 +11,10 @@ const WINDOW_WIDTH_M = 3.4;
 const MIN_FLOOR_SPACING_DEG = 0.4;
 const MAX_FLOOR_SPACING_DEG = 1.3;
 const MAX_WINDOW_WIDTH_DEG = 0.8;
-/** Bounds the number of floors that are drawn on a tower next to the observer. */
-const MIN_DRAWN_DISTANCE_M = 30;
+/** The top of the demo's view at its highest pitch. */
+export const MAX_DRAWN_ELEVATION_DEG = 68;
+/** Bounds the number of floors drawn on a building that the observer stands next to. */
+const MIN_TEXTURE_DISTANCE_M = 20;
 const LIT_WINDOW_SHARE = 0.1;
 /** A straight roofline is a curve in a panorama, so a long wall is drawn in sections. */
 const MAX_SECTION_COLUMN_COUNT = 25;
@@ -67,8 +69,8 @@ export function hashCell(column: number, row: number): number {
 
 function createBuildingShape(spans: VisibleSpan[], project: Projector): BuildingShape {
   const { id, ring, heightM } = spans[0].wall.prism;
-  const distanceM = Math.max(Math.min(...ring.map(getDistanceM)), MIN_DRAWN_DISTANCE_M);
-  const metersPerDegree = distanceM * RADIANS_PER_DEGREE;
+  const distanceM = Math.min(...ring.map(getDistanceM));
+  const metersPerDegree = Math.max(distanceM, MIN_TEXTURE_DISTANCE_M) * RADIANS_PER_DEGREE;
   const floorSpacingM =
     metersPerDegree * clampValue(FLOOR_HEIGHT_M / metersPerDegree, MIN_FLOOR_SPACING_DEG, MAX_FLOOR_SPACING_DEG);
   const windowColumnCount = Math.ceil(
@@ -89,8 +91,9 @@ function createBuildingShape(spans: VisibleSpan[], project: Projector): Building
       ? ''
       : `${formatPolyline(corners)}Z`;
 
+    const topFloorM = Math.min(heightM, getHeightM(MAX_DRAWN_ELEVATION_DEG, section[0].distanceM));
     const windowStarts = section.flatMap(({ column }, index) => (column % windowColumnCount === 0 ? [index] : []));
-    for (let floor = Math.ceil(baseM / floorSpacingM); (floor + 1) * floorSpacingM < heightM; floor++) {
+    for (let floor = Math.ceil(baseM / floorSpacingM); (floor + 1) * floorSpacingM < topFloorM; floor++) {
       floorsPath += formatPolyline(projectLine(section, floor * floorSpacingM, project));
       for (const start of windowStarts) {
         if (hashCell(section[start].column, floor) < LIT_WINDOW_SHARE) {

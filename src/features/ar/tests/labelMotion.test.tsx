@@ -3,7 +3,6 @@ import { Profiler } from 'react';
 import { Dimensions } from 'react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { getAnimatedStyle } from 'react-native-reanimated';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { press } from '../../../../dev/jest/interactions';
@@ -22,7 +21,7 @@ beforeAll(() => Dimensions.set({ window: { width, height, scale: 3, fontScale: 1
 async function expectLakeTowerAt(expectedX: number) {
   await waitFor(() => {
     const anchor = screen.getByTestId('ar-anchor-Lake Tower', { includeHiddenElements: true });
-    const [{ translateX }] = getAnimatedStyle(anchor).transform;
+    const [{ translateX }] = anchor.props.jestAnimatedStyle.value.transform;
     expect(width / 2 + translateX).toBeCloseTo(expectedX, 1);
   });
 }
@@ -50,7 +49,11 @@ it('moves the labels with the sensors, without a React render', async () => {
   await expectLakeTowerAt(309.6);
   onRender.mockClear();
 
-  act(() => Array.from({ length: 180 }, () => device.motionSensors.emitSample({ headingDeg: 194 })));
+  act(() => {
+    for (let index = 0; index < 180; index++) {
+      device.motionSensors.emitSample({ headingDeg: 194 });
+    }
+  });
 
   await expectLakeTowerAt(263.3);
   expect(onRender).not.toHaveBeenCalled();
