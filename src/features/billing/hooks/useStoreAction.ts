@@ -45,7 +45,6 @@ export function useStoreAction(onOutcome?: (outcome: StoreOutcome) => void): Sto
   const mutation = useMutation({
     mutationFn: (action: StoreAction) => runStoreAction(service, action),
     onSuccess: onOutcome,
-    gcTime: 0,
   });
   return {
     runningAction: mutation.isPending ? mutation.variables : null,
