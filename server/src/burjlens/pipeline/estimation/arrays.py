@@ -10,18 +10,29 @@ IntArray = NDArray[np.signedinteger]
 
 def compute_trimmed_mean(values: FloatArray, weights: FloatArray, trim_fraction: float) -> float:
     """The weighted mean after removing `trim_fraction` of the total weight from each end."""
-    order = np.argsort(values, kind="stable")
-    cumulative_weights = np.cumsum(weights[order]) / weights.sum()
-    kept_weights = np.diff(cumulative_weights.clip(trim_fraction, 1 - trim_fraction), prepend=trim_fraction)
+    order = values.argsort(kind="stable")
+    upper_bounds = np.minimum(np.maximum(weights[order].cumsum() / weights.sum(), trim_fraction), 1 - trim_fraction)
+    kept_weights = upper_bounds - np.concatenate(([trim_fraction], upper_bounds[:-1]))
     return float((values[order] * kept_weights).sum() / kept_weights.sum())
 
 
-def compute_weighted_median(values: FloatArray, counts: IntArray) -> float:
-    """The median of `values`, with each repeated as often as its element of `counts` says."""
-    order = np.argsort(values)
-    cumulative_counts = np.cumsum(counts[order])
-    middle_ranks = [(cumulative_counts[-1] - 1) // 2, cumulative_counts[-1] // 2]
-    return float(values[order[np.searchsorted(cumulative_counts, middle_ranks, side="right")]].mean())
+def compute_quantiles(values: FloatArray, fractions: FloatArray) -> FloatArray:
+    """Equals `np.quantile`, whose argument handling costs several times the computation on a building's few deals."""
+    return np.interp(fractions * (len(values) - 1), np.arange(len(values)), np.sort(values))
+
+
+def compute_weighted_medians(values: FloatArray, counts: IntArray, group_indexes: IntArray) -> FloatArray:
+    """For each group index, the median of its `values`, each repeated `counts` times. An empty group's is arbitrary."""
+    order = np.lexsort((values, group_indexes))
+    cumulative_counts = counts[order].cumsum()
+    group_counts = np.bincount(group_indexes, counts)
+    first_ranks = group_counts.cumsum() - group_counts
+    lower_values, upper_values = (
+        values[order[cumulative_counts.searchsorted(first_ranks + offsets, side="right")]]
+        for offsets in ((group_counts - 1) // 2, group_counts // 2)
+    )
+    medians: FloatArray = (lower_values + upper_values) / 2
+    return medians
 
 
 def compute_group_medians(values: FloatArray, group_ids: IntArray) -> FloatArray:

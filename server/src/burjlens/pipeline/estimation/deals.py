@@ -13,6 +13,7 @@ from burjlens.pipeline.estimation.scopes import Selection
 from burjlens.snapshots.schemas import AggregationLevel, Emirate
 
 BEDROOM_COUNTS = (0, 1, 2, 3)
+NO_ROWS = np.empty(0, np.intp)
 
 # Both queries sort by name first, so that each name's rows are contiguous. The rest makes the order deterministic.
 _MARKET_RECORDS = """
@@ -52,20 +53,21 @@ class Deals:
     is_count_unknown: BoolArray
     area_id: IntArray
     name_id: IntArray  # one per (area, project, building); -1 if only the area is known
-    row_ranges: dict[NameKey, list[range]]
+    rows_by_name: dict[NameKey, IntArray]
 
     def select_rows(self, selection: Selection, bedroom_count: int | None) -> IntArray:
         """A `bedroom_count` of None selects every bedroom count."""
-        spans = [span for name in selection.names for span in self.row_ranges.get((selection.level, *name), [])]
-        rows = np.concatenate([np.empty(0, np.int64), *(np.arange(span.start, span.stop) for span in spans)])
+        parts = [self.rows_by_name.get((selection.level, *name), NO_ROWS) for name in selection.names]
+        rows = np.concatenate([NO_ROWS, *parts])
         return rows if bedroom_count is None else rows[self.bedroom_count[rows] == bedroom_count]
 
     def create_area_type_ids(self, rows: IntArray) -> IntArray:
         return combine_group_ids(self.area_id[rows], self.bedroom_count[rows])
 
-    def is_sample_sufficient(self, rows: IntArray, min_sample_size: int) -> bool:
-        """A published average with an unknown count is sufficient by itself."""
-        return bool(self.record_count[rows].sum() >= min_sample_size or self.is_count_unknown[rows].any())
+
+def is_sample_sufficient(sample_size: int, has_unknown_count: bool, min_sample_size: int) -> bool:
+    """A published average with an unknown count is sufficient by itself."""
+    return sample_size >= min_sample_size or has_unknown_count
 
 
 def find_newest_date(connection: DuckDBPyConnection) -> date | None:
@@ -89,16 +91,18 @@ def load_deals(
     area_ids: dict[str, int] = {}
     area_id = np.empty(len(columns["amount_aed"]), np.int32)
     name_id = np.empty_like(area_id)
-    row_ranges: dict[NameKey, list[range]] = defaultdict(list)
+    row_parts: dict[NameKey, list[IntArray]] = defaultdict(list)
     start = 0
     for name_index, (area, project, building, row_count) in enumerate(names):
         stop = start + row_count
         area_id[start:stop] = area_ids.setdefault(area, len(area_ids))
         name_id[start:stop] = name_index if project or building else -1
-        row_ranges[AggregationLevel.AREA, area, None].append(range(start, stop))
-        row_ranges[AggregationLevel.PROJECT, area, project].append(range(start, stop))
-        row_ranges[AggregationLevel.BUILDING, area, building].append(range(start, stop))
+        rows = np.arange(start, stop)
+        row_parts[AggregationLevel.AREA, area, None].append(rows)
+        row_parts[AggregationLevel.PROJECT, area, project].append(rows)
+        row_parts[AggregationLevel.BUILDING, area, building].append(rows)
         start = stop
 
     arrays = {name: np.asarray(column) for name, column in columns.items()}
-    return Deals(as_of=as_of, area_id=area_id, name_id=name_id, row_ranges=dict(row_ranges), **arrays)
+    rows_by_name = {key: np.concatenate(parts) for key, parts in row_parts.items()}
+    return Deals(as_of=as_of, area_id=area_id, name_id=name_id, rows_by_name=rows_by_name, **arrays)

@@ -1,14 +1,20 @@
 """Quarterly medians of new rents, and of the price per square foot of finished apartments."""
 
 from collections.abc import Sequence
-from datetime import date
 from functools import cache
 
 import numpy as np
 from duckdb import DuckDBPyConnection
 
-from burjlens.pipeline.estimation.arrays import compute_weighted_median
-from burjlens.pipeline.estimation.deals import BEDROOM_COUNTS, Deals, RecordType, find_newest_date, load_deals
+from burjlens.pipeline.estimation.arrays import compute_weighted_medians
+from burjlens.pipeline.estimation.deals import (
+    BEDROOM_COUNTS,
+    Deals,
+    RecordType,
+    find_newest_date,
+    is_sample_sufficient,
+    load_deals,
+)
 from burjlens.pipeline.estimation.outliers import find_market_deals
 from burjlens.pipeline.estimation.rounding import SQFT_PER_SQM, round_amount
 from burjlens.pipeline.estimation.scopes import OWN_LEVELS, Scope, Selection, create_area_scopes, create_building_scopes
@@ -68,16 +74,17 @@ class MarketHistory:
         self._metric = HistoryMetric.RENT if is_rent else HistoryMetric.PRICE_PER_SQFT
         self._values = deals.amount_aed if is_rent else deals.amount_aed / (deals.size_sqm * SQFT_PER_SQM)
         months_since_epoch = (np.datetime64(deals.as_of) - deals.age_days).astype("datetime64[M]").astype(np.int64)
-        self._quarter_indexes = (months_since_epoch + 1970 * 12) // 3
-        is_recent = self._quarter_indexes > _get_quarter_index(deals.as_of) - QUARTER_COUNT
-        self._is_usable = find_market_deals(deals) & is_recent & ~np.isnan(self._values)
+        first_quarter = deals.as_of.year * 4 + (deals.as_of.month - 1) // 3 - (QUARTER_COUNT - 1)
+        self._quarter_names = [_format_quarter(first_quarter + index) for index in range(QUARTER_COUNT)]
+        self._quarter_indexes = (months_since_epoch + 1970 * 12) // 3 - first_quarter
+        self._is_usable = find_market_deals(deals) & (self._quarter_indexes >= 0) & ~np.isnan(self._values)
         self._points: dict[tuple[Selection, int | None], list[HistoryPoint]] = {}
 
     def compute_series(
         self, scope: Scope, levels: Sequence[AggregationLevel], bedroom_count: int | None
     ) -> HistorySeries | None:
         """The series of the first of `levels` that has enough points."""
-        points = {level: self._get_points(scope.select_level(level), bedroom_count) for level in levels}
+        points = {level: self._get_points(scope.selections[level], bedroom_count) for level in levels}
         min_point_count = max(MIN_POINT_COUNT, MIN_POINT_SHARE * max(map(len, points.values())))
         for level in levels:
             if len(points[level]) >= min_point_count:
@@ -94,21 +101,19 @@ class MarketHistory:
     def _compute_points(self, selection: Selection, bedroom_count: int | None) -> list[HistoryPoint]:
         rows = self._deals.select_rows(selection, bedroom_count)
         rows = rows[self._is_usable[rows]]
-        points = []
-        for quarter_index in np.unique(self._quarter_indexes[rows]):
-            quarter_rows = rows[self._quarter_indexes[rows] == quarter_index]
-            if self._deals.is_sample_sufficient(quarter_rows, MIN_QUARTER_SAMPLE_SIZE):
-                record_counts = self._deals.record_count[quarter_rows]
-                median = compute_weighted_median(self._values[quarter_rows], record_counts)
-                points.append(
-                    HistoryPoint(
-                        quarter=f"{quarter_index // 4}-Q{quarter_index % 4 + 1}",
-                        value_aed=round_amount(median),
-                        sample_size=int(record_counts.sum()),
-                    )
-                )
-        return points
+        if len(rows) == 0:
+            return []
+        quarter_indexes, record_counts = self._quarter_indexes[rows], self._deals.record_count[rows]
+        medians = compute_weighted_medians(self._values[rows], record_counts, quarter_indexes).tolist()
+        sample_sizes = np.bincount(quarter_indexes, record_counts).astype(int).tolist()
+        unknown_count_indexes = set(quarter_indexes[self._deals.is_count_unknown[rows]].tolist())
+        return [
+            HistoryPoint(quarter=self._quarter_names[index], value_aed=round_amount(median), sample_size=sample_size)
+            for index, (median, sample_size) in enumerate(zip(medians, sample_sizes, strict=True))
+            if is_sample_sufficient(sample_size, index in unknown_count_indexes, MIN_QUARTER_SAMPLE_SIZE)
+        ]
 
 
-def _get_quarter_index(day: date) -> int:
-    return day.year * 4 + (day.month - 1) // 3
+def _format_quarter(quarters_since_year_zero: int) -> str:
+    year, quarter_offset = divmod(quarters_since_year_zero, 4)
+    return f"{year}-Q{quarter_offset + 1}"

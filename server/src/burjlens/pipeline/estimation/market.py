@@ -5,16 +5,16 @@ from functools import cached_property
 
 import numpy as np
 
-from burjlens.pipeline.estimation.arrays import FloatArray, IntArray, compute_trimmed_mean
+from burjlens.pipeline.estimation.arrays import FloatArray, IntArray, compute_quantiles, compute_trimmed_mean
 from burjlens.pipeline.estimation.comparables import SIZE_ELASTICITY, Comparables, create_comparables
-from burjlens.pipeline.estimation.deals import Deals
+from burjlens.pipeline.estimation.deals import Deals, is_sample_sufficient
 from burjlens.pipeline.estimation.scopes import Scope, Selection
 from burjlens.snapshots.schemas import AggregationLevel
 
 AMOUNT_TRIM_FRACTION = 0.35
 SIZE_TRIM_FRACTION = 0.15
 SIZE_HALF_LIFE_DAYS = 365
-RANGE_QUANTILES = (0.1, 0.9)
+RANGE_QUANTILES = np.array([0.1, 0.9])
 
 
 class Sample:
@@ -65,12 +65,12 @@ class Sample:
         if len(self.individual_rows) == 0:
             return np.zeros(len(RANGE_QUANTILES))
         log_amounts = self._comparables.current_log_amounts
-        quantiles = np.quantile(log_amounts[self.individual_rows], RANGE_QUANTILES)
+        quantiles = compute_quantiles(log_amounts[self.individual_rows], RANGE_QUANTILES)
         spreads: FloatArray = np.abs(quantiles - self._compute_typical_value(log_amounts))
         return spreads
 
     def is_sufficient(self, min_sample_size: int) -> bool:
-        return self._deals.is_sample_sufficient(self.rows, min_sample_size)
+        return is_sample_sufficient(self.size, self._has_unknown_count, min_sample_size)
 
     def compute_reference_log_amount(self, log_size_sqm: float | None) -> float:
         """The current amount of an apartment of this size with no premium."""
@@ -78,6 +78,10 @@ class Sample:
         if log_size_sqm is None or np.isnan(log_size):
             return log_amount
         return log_amount + SIZE_ELASTICITY * (log_size_sqm - log_size)
+
+    @cached_property
+    def _has_unknown_count(self) -> bool:
+        return bool(self._deals.is_count_unknown[self.rows].any())
 
     @cached_property
     def _reference(self) -> tuple[float, float]:
@@ -105,7 +109,7 @@ class Market:
 
     def get_sample(self, scope: Scope, level: AggregationLevel, bedroom_count: int | None = None) -> Sample:
         """A `bedroom_count` of None selects every bedroom count."""
-        key = (scope.select_level(level), bedroom_count)
+        key = (scope.selections[level], bedroom_count)
         if key not in self._samples:
             self._samples[key] = Sample(self._deals, self._comparables, self._deals.select_rows(*key))
         return self._samples[key]

@@ -2,6 +2,8 @@
 
 from collections import defaultdict
 from dataclasses import dataclass
+from functools import cached_property
+from typing import NamedTuple
 
 from burjlens.pipeline.links import RegistryLinks
 from burjlens.snapshots.schemas import AggregationLevel, Building, Emirate
@@ -10,8 +12,7 @@ from burjlens.snapshots.schemas import AggregationLevel, Building, Emirate
 OWN_LEVELS = (AggregationLevel.BUILDING, AggregationLevel.PROJECT)
 
 
-@dataclass(frozen=True)
-class Selection:
+class Selection(NamedTuple):
     """One level of a scope, as sorted (area, name) pairs. The name is None at the area level."""
 
     level: AggregationLevel
@@ -27,10 +28,14 @@ class Scope:
     projects: frozenset[tuple[str, str]] = frozenset()
     buildings: frozenset[tuple[str, str]] = frozenset()
 
-    def select_level(self, level: AggregationLevel) -> Selection:
-        if level is AggregationLevel.AREA:
-            return Selection(level, tuple((area, None) for area in sorted(self.areas)))
-        return Selection(level, tuple(sorted(self.projects if level is AggregationLevel.PROJECT else self.buildings)))
+    @cached_property
+    def selections(self) -> dict[AggregationLevel, Selection]:
+        selections = (
+            Selection(AggregationLevel.BUILDING, tuple(sorted(self.buildings))),
+            Selection(AggregationLevel.PROJECT, tuple(sorted(self.projects))),
+            Selection(AggregationLevel.AREA, tuple((area, None) for area in sorted(self.areas))),
+        )
+        return {selection.level: selection for selection in selections}
 
 
 def create_area_scopes(links: RegistryLinks) -> dict[str, Scope]:

@@ -2,6 +2,7 @@
 
 import re
 from collections.abc import Mapping
+from functools import cache
 
 METRES_PER_LEVEL = 3.2
 METRES_PER_FOOT = 0.3048
@@ -27,6 +28,7 @@ def get_height_m(tags: Mapping[str, str]) -> float | None:
     return None if level_count is None else round(level_count * METRES_PER_LEVEL, 1)
 
 
+@cache
 def parse_height(text: str) -> float | None:
     """Return metres, or None where `text` is not a plausible height. Of a list ("30;45"), the largest value counts."""
     matches = (HEIGHT.fullmatch(part.strip()) for part in text.lower().split(";"))
@@ -39,6 +41,7 @@ def parse_height(text: str) -> float | None:
     return height_m if 0 < height_m <= MAX_HEIGHT_M else None
 
 
+@cache
 def parse_level_count(text: str) -> float | None:
     """Return the levels above ground. Of a list or range ("4;12", "10-12"), the largest value counts."""
     if text.lstrip().startswith("-"):

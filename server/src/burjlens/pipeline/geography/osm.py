@@ -15,7 +15,8 @@ from burjlens.pipeline.errors import PipelineError
 # West, south, east, north. The production extract also covers five neighbouring countries.
 UAE_BOUNDS = (51.0, 22.5, 56.6, 26.3)
 DRIVER_CONFIG_PATH = Path(__file__).with_name("osmconf.ini")
-EXTRACT_FILE_NAMES = ("buildings.osm.pbf", "buildings.osm")
+PBF_FILE_NAME = "buildings.osm.pbf"
+EXTRACT_FILE_NAMES = (PBF_FILE_NAME, "buildings.osm")
 
 
 @dataclass(frozen=True, slots=True)

@@ -11,7 +11,9 @@ DEVELOPER_SUFFIX = re.compile(r"(?: - Downtown)? - Emaar$")
 
 def get_name(tags: Mapping[str, str]) -> str | None:
     """Return the English name, or the Arabic name where there is no other."""
-    name = tags.get("name:en") or tags.get("name") or tags.get("addr:housename") or tags.get("name:ar", "")
+    name = tags.get("name:en") or tags.get("name") or tags.get("addr:housename") or tags.get("name:ar")
+    if not name:
+        return None
     name = DEVELOPER_SUFFIX.sub("", name.split(";")[0])
     if LATIN_LETTER.search(name):
         name = ARABIC_PHRASE.sub(" ", name).replace("( )", " ")

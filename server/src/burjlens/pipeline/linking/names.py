@@ -33,6 +33,7 @@ MAX_TRANSLITERATION_DISTANCE = 3
 MIN_TYPO_LENGTH = 9
 # "Tower 108" is a name. "Tower 2" could be in any development.
 MIN_DISTINCTIVE_NUMBER = 20
+NAME_CACHE_SIZE = 200_000
 
 
 @dataclass(frozen=True)
@@ -70,6 +71,7 @@ class Difference:
         return Difference(self.is_respelled, self.omission_count + count)
 
 
+@lru_cache(maxsize=NAME_CACHE_SIZE)
 def normalize_text(name: str) -> str:
     """Return lowercase words and numbers, without accents or punctuation: "Forte T1" gives "forte tower 1"."""
     text = "".join(char for char in unicodedata.normalize("NFKD", name.casefold()) if not unicodedata.combining(char))
@@ -79,7 +81,7 @@ def normalize_text(name: str) -> str:
     return re.sub(r"(?<=\w) t (?=\d\b|east|west|cent)", " tower ", text)
 
 
-@lru_cache(maxsize=200_000)
+@lru_cache(maxsize=NAME_CACHE_SIZE)
 def parse_name(name: str) -> ParsedName:
     text, developer = normalize_text(name), None
     if match := DEVELOPER_SUFFIX.search(text) or DEVELOPER_PREFIX.search(text):
