@@ -97,6 +97,40 @@ def test_names_missing_and_invalid_settings_without_their_values(run_command):
     assert "short-secret" not in result.output
 
 
+APPLE_VARIABLES = {"APPLE_TEAM_ID": "team", "APPLE_SIGN_IN_KEY_ID": "key"}
+PLAY_PUSH_VARIABLES = {"PLAY_STORE_PUSH_AUDIENCE": "audience", "PLAY_STORE_PUSH_SERVICE_ACCOUNT": "account"}
+
+
+@pytest.mark.parametrize(
+    ("variables", "expected_cause"),
+    [
+        (APPLE_VARIABLES, "Apple sign-in needs APPLE_TEAM_ID"),
+        (APPLE_VARIABLES | {"APPLE_SIGN_IN_PRIVATE_KEY": "text"}, "APPLE_SIGN_IN_PRIVATE_KEY is invalid"),
+        ({"GOOGLE_CLIENT_IDS": '["web-client"]'}, "GOOGLE_CLIENT_IDS is invalid"),
+        ({"APP_STORE_APP_ID": "text"}, "APP_STORE_APP_ID is invalid"),
+        (
+            {"APP_STORE_APP_ID": "1", "APP_STORE_ROOT_CERTIFICATE_PATH": __file__},
+            "APP_STORE_ROOT_CERTIFICATE_PATH is not a certificate",
+        ),
+        ({"PLAY_STORE_SERVICE_ACCOUNT_PATH": "absent.json"}, "PLAY_STORE_SERVICE_ACCOUNT_PATH is invalid"),
+        (
+            PLAY_PUSH_VARIABLES | {"PLAY_STORE_SERVICE_ACCOUNT_PATH": __file__},
+            "PLAY_STORE_SERVICE_ACCOUNT_PATH is not a service account",
+        ),
+        ({"CODE_REQUESTS_PER_CLIENT": "0"}, "CODE_REQUESTS_PER_CLIENT is invalid"),
+        ({"OPERATOR_EMAIL": "text"}, "OPERATOR_EMAIL is invalid"),
+    ],
+)
+def test_serve_names_an_invalid_optional_setting(run_command, run_uvicorn, variables, expected_cause):
+    result = run_command("serve", **variables)
+
+    assert get_error_line(result).startswith(f"Error: Check the environment: {expected_cause}")
+
+
+def test_the_worker_names_an_invalid_setting_of_its_queued_jobs(run_command):
+    assert "Apple sign-in needs" in get_error_line(run_command("worker", **APPLE_VARIABLES))
+
+
 @pytest.mark.parametrize("command", ["migrate", "worker"])
 def test_says_what_to_do_when_the_database_is_unreachable(run_command, tmp_path, command):
     result = run_command(command, DATABASE_URL=f"postgresql:///burjlens?host={tmp_path}")

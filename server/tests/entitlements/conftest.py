@@ -5,9 +5,9 @@ import pytest
 import requests
 
 from burjlens.entitlements.app_store import create_app_store_verifier
+from burjlens.entitlements.config import AppStoreSettings, PlayStoreSettings
 from burjlens.entitlements.dependencies import get_app_store, get_play_store
 from burjlens.entitlements.play_store import PlayStoreClient
-from burjlens.entitlements.settings import AppStoreSettings, PlayStoreSettings
 from tests.accounts.factories import create_account, create_bearer_headers
 from tests.entitlements import fake_google
 from tests.entitlements.app_store_signer import APP_ID, ROOT_CERTIFICATE, AppStoreSigner
@@ -53,7 +53,9 @@ def signer():
 def app_store(tmp_path):
     root_path = tmp_path / "root.cer"
     root_path.write_bytes(ROOT_CERTIFICATE)
-    settings = AppStoreSettings(root_certificate_path=root_path, app_id=APP_ID, check_revocation=False)
+    settings = AppStoreSettings(
+        app_store_root_certificate_path=root_path, app_store_app_id=APP_ID, app_store_check_revocation=False
+    )
     return create_app_store_verifier(settings)
 
 
@@ -67,9 +69,9 @@ def play_store_settings(tmp_path_factory):
     key_path = tmp_path_factory.mktemp("play") / "service-account.json"
     key_path.write_text(json.dumps(fake_google.SERVICE_ACCOUNT))
     return PlayStoreSettings(
-        service_account_path=key_path,
-        push_audience=fake_google.PUSH_AUDIENCE,
-        push_service_account=fake_google.PUSH_SERVICE_ACCOUNT,
+        play_store_service_account_path=key_path,
+        play_store_push_audience=fake_google.PUSH_AUDIENCE,
+        play_store_push_service_account=fake_google.PUSH_SERVICE_ACCOUNT,
     )
 
 

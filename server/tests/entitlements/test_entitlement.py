@@ -5,7 +5,7 @@ import psycopg
 import pytest
 from pydantic import ValidationError
 
-from burjlens.entitlements.settings import AppStoreSettings, PlayStoreSettings
+from burjlens.entitlements.config import AppStoreSettings, PlayStoreSettings
 from burjlens.events.publisher import EVENT_CHANNEL, Event
 from dev.stores import install_store_stand_ins
 from tests.accounts.factories import create_bearer_headers
@@ -124,17 +124,17 @@ def test_a_store_without_settings_is_disabled(client, session, settings, path):
 
 def test_an_environment_without_signatures_cannot_be_configured():
     with pytest.raises(ValidationError, match="'Production' or 'Sandbox'"):
-        AppStoreSettings(environment="Xcode")
+        AppStoreSettings(app_store_environment="Xcode")
 
 
 def test_production_requires_the_app_id():
     with pytest.raises(ValidationError, match="APP_STORE_APP_ID"):
-        AppStoreSettings(root_certificate_path=__file__)
+        AppStoreSettings(app_store_root_certificate_path=__file__)
 
 
 def test_google_play_requires_its_notification_settings():
     with pytest.raises(ValidationError, match="PLAY_STORE_PUSH_AUDIENCE"):
-        PlayStoreSettings(service_account_path=__file__)
+        PlayStoreSettings(play_store_service_account_path=__file__)
 
 
 def test_the_production_verifier_rejects_a_proof_of_the_fake_store(api):

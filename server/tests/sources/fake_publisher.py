@@ -2,12 +2,14 @@
 
 import gzip
 import json
+import threading
 from collections import Counter, defaultdict
+from contextlib import contextmanager
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from urllib.parse import parse_qsl, urlsplit
 
+from burjlens.sources.config import SourceSettings
 from burjlens.sources.dubai_portal import COMMUNITIES_DATASET, RENTS_DATASET, SALES_DATASET
-from burjlens.sources.settings import SourceSettings
 
 PARTS_PER_PAGE = 2
 COMMUNITIES_KML = b"""<kml xmlns="http://www.opengis.net/kml/2.2"><Placemark>
@@ -56,6 +58,9 @@ class FakePublisher(ThreadingHTTPServer):
             download_attempt_count=3,
             download_retry_delay_seconds=0,
         )
+
+    def create_environment(self):
+        return {name.upper(): str(value) for name, value in self.create_settings()}
 
     def create_listing(self, dataset_id, page_number):
         parts = [
@@ -107,3 +112,13 @@ class RequestHandler(BaseHTTPRequestHandler):
 
     def log_message(self, *_):
         pass
+
+
+@contextmanager
+def run_publisher():
+    with FakePublisher() as server:
+        threading.Thread(target=server.serve_forever, args=[0.01]).start()
+        try:
+            yield server
+        finally:
+            server.shutdown()

@@ -13,7 +13,11 @@ NEW_PARTS = [gzip.compress(create_registry_csv(amount_aed)) for amount_aed in (1
 
 
 @pytest.fixture
-def download(publisher, tmp_path):
+def download(publisher, tmp_path, monkeypatch):
+    def write_areas(osm_path, communities_path, output_path):
+        output_path.write_bytes(b"areas of " + osm_path.read_bytes())
+
+    monkeypatch.setattr("burjlens.sources.download.create_areas_file", write_areas)
     return lambda **options: download_sources(tmp_path, publisher.create_settings(), lambda _: None, **options)
 
 

@@ -38,8 +38,6 @@ class AppleClient:
         self._settings = settings
         self._private_key = jwt.Key.load(private_key.get_secret_value(), "ES256")
         self._decoder = IdentityTokenDecoder(f"{settings.apple_sign_in_url}/auth/keys", [ISSUER], [APP_BUNDLE_ID])
-        # An unusable key fails at startup instead of at the first sign-in.
-        self._create_client_secret()
 
     def verify_credentials(self, credentials: AppleCredentials) -> VerifiedIdentity:
         claims = self._decoder.decode_token(credentials.identity_token)

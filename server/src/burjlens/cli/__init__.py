@@ -26,13 +26,9 @@ def serve_api(
     workers: Annotated[int, typer.Option(min=1, help="Number of API processes.")] = 1,
 ) -> None:
     """Run the API."""
-    from burjlens.cli.server import run_server
-    from burjlens.config import Settings
-    from burjlens.registry_uploads.authorization import OperatorSettings
+    from burjlens.cli.server import check_api_settings, run_server
 
-    # Reports invalid settings once, before Uvicorn starts its processes.
-    Settings()
-    OperatorSettings()
+    check_api_settings()
     run_server("burjlens.app:create_app", host=host, port=port, worker_count=workers)
 
 

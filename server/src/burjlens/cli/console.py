@@ -3,12 +3,16 @@
 import time
 from collections.abc import Callable, Iterator
 from contextlib import contextmanager
+from typing import TYPE_CHECKING
 
 import typer
 from rich.console import Console
 from rich.text import Text
 
 from burjlens.pipeline.errors import PipelineError
+
+if TYPE_CHECKING:
+    from pydantic_core import ErrorDetails
 
 # Messages quote file names and registry text, which must not be parsed as Rich markup.
 console = Console(stderr=True, markup=False, emoji=False, highlight=False, soft_wrap=True)
@@ -52,12 +56,7 @@ def describe_error(error: Exception) -> str | None:
         case PipelineError() | OSError():
             return str(error)
         case ValidationError() if error.title.endswith("Settings"):
-            causes = [
-                f"{'_'.join(map(str, cause['loc'])).upper()} "
-                + ("is not set" if cause["type"] == "missing" else f"is invalid ({cause['msg']})")
-                for cause in error.errors()
-            ]
-            return f"Check the environment: {'; '.join(causes)}"
+            return f"Check the environment: {'; '.join(map(_describe_invalid_setting, error.errors()))}"
         case DBAPIError(orig=Exception() as driver_error):
             return describe_error(driver_error)
         case postgres_errors.OperationalError() | postgres_errors.InsufficientPrivilege():
@@ -66,3 +65,12 @@ def describe_error(error: Exception) -> str | None:
         case postgres_errors.UndefinedTable():
             return "The database schema is out of date. Run: burjlens migrate"
     return None
+
+
+def _describe_invalid_setting(cause: "ErrorDetails") -> str:
+    message = cause["msg"].removeprefix("Value error, ")
+    # A check of several variables has no location, and names them in its message.
+    if not cause["loc"]:
+        return message
+    name = str(cause["loc"][0]).upper()
+    return f"{name} is not set" if cause["type"] == "missing" else f"{name} is invalid ({message})"

@@ -4,12 +4,28 @@ from typing import Any
 import uvicorn
 from uvicorn.config import LOGGING_CONFIG
 
-from burjlens.config import ProxySettings
+from burjlens.accounts.config import AppleSettings, GoogleSettings, RateLimitSettings
+from burjlens.config import ProxySettings, Settings
+from burjlens.entitlements.config import AppStoreSettings, PlayStoreSettings
+from burjlens.pages.config import PageSettings
+from burjlens.registry_uploads.authorization import OperatorSettings
 
 # Event streams close at the shutdown signal. This bounds the wait for other requests.
 SHUTDOWN_TIMEOUT_SECONDS = 5
 # Longer than the usual idle timeout of a load balancer (60 s), so that it never reuses a closing connection.
 KEEP_ALIVE_TIMEOUT_SECONDS = 75
+
+
+def check_api_settings() -> None:
+    """Raises ValidationError here, once. In each of Uvicorn's processes it would be logged as a traceback."""
+    Settings()
+    RateLimitSettings()
+    AppleSettings()
+    GoogleSettings()
+    AppStoreSettings()
+    PlayStoreSettings()
+    OperatorSettings()
+    PageSettings()
 
 
 def run_server(app_factory: str, *, host: str, port: int, worker_count: int = 1) -> None:

@@ -17,8 +17,8 @@ def run_download(
     ],
 ) -> None:
     """Fetch the published registry files, area polygons and building outlines."""
+    from burjlens.sources.config import SourceSettings
     from burjlens.sources.download import download_sources
-    from burjlens.sources.settings import SourceSettings
 
     with show_progress() as report_progress:
         failures = download_sources(data_directory, SourceSettings(), report_progress)

@@ -4,15 +4,20 @@ import signal
 
 from sqlmodel import Session, select
 
+from burjlens.accounts.config import AppleSettings
 from burjlens.config import StorageSettings
 from burjlens.database import open_engine
-from burjlens.sources.settings import SourceSettings
+from burjlens.entitlements.config import PlayStoreSettings
+from burjlens.sources.config import SourceSettings
 from burjlens.worker.models import DailyRun
 from burjlens.worker.scheduler import create_scheduler
 
 
 def run_scheduler() -> None:
     settings = StorageSettings()
+    # The queued jobs read these, and would otherwise fail every minute.
+    AppleSettings()
+    PlayStoreSettings()
     with open_engine(settings.database_url) as engine:
         # Fails now, with one line, if the database is unreachable or not migrated.
         with Session(engine) as session:

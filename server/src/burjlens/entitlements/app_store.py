@@ -7,9 +7,9 @@ from typing import TypeVar
 from appstoreserverlibrary.models.Environment import Environment
 from appstoreserverlibrary.signed_data_verifier import SignedDataVerifier, VerificationException, VerificationStatus
 
+from burjlens.entitlements.config import AppStoreSettings
 from burjlens.entitlements.errors import InvalidProofError, StoreUnavailableError
 from burjlens.entitlements.models import PurchaseState, Store
-from burjlens.entitlements.settings import AppStoreSettings
 
 Payload = TypeVar("Payload")
 
@@ -65,14 +65,14 @@ class AppStoreVerifier:
 
 
 def create_app_store_verifier(settings: AppStoreSettings) -> AppStoreVerifier | None:
-    if settings.root_certificate_path is None:
+    if settings.app_store_root_certificate_path is None:
         return None
     return AppStoreVerifier(
         SignedDataVerifier(
-            root_certificates=[settings.root_certificate_path.read_bytes()],
-            enable_online_checks=settings.check_revocation,
-            environment=Environment(settings.environment),
-            bundle_id=settings.bundle_id,
-            app_apple_id=settings.app_id,
+            root_certificates=[settings.app_store_root_certificate_path.read_bytes()],
+            enable_online_checks=settings.app_store_check_revocation,
+            environment=Environment(settings.app_store_environment),
+            bundle_id=settings.app_store_bundle_id,
+            app_apple_id=settings.app_store_app_id,
         )
     )

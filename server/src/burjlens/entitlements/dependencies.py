@@ -6,9 +6,9 @@ import requests
 from fastapi import Depends, FastAPI, Request
 
 from burjlens.entitlements.app_store import AppStoreVerifier, create_app_store_verifier
+from burjlens.entitlements.config import AppStoreSettings, PlayStoreSettings
 from burjlens.entitlements.errors import StoreDisabledError
 from burjlens.entitlements.play_store import PlayStoreClient, create_play_store_client
-from burjlens.entitlements.settings import AppStoreSettings, PlayStoreSettings
 
 
 @asynccontextmanager

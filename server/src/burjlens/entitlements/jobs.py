@@ -3,10 +3,10 @@ from sqlalchemy import Engine
 from sqlmodel import Session, col, select
 
 from burjlens.accounts.models import get_current_time
+from burjlens.entitlements.config import PlayStoreSettings
 from burjlens.entitlements.models import Purchase
 from burjlens.entitlements.play_service import acknowledge_purchase
 from burjlens.entitlements.play_store import PlayStoreClient, create_play_store_client
-from burjlens.entitlements.settings import PlayStoreSettings
 
 
 def retry_acknowledgements(engine: Engine, client: PlayStoreClient) -> None:

@@ -7,16 +7,15 @@ from urllib.parse import quote
 import requests
 from google.auth.exceptions import GoogleAuthError, TransportError
 from google.auth.transport.requests import Request
-from google.oauth2 import id_token, service_account
+from google.oauth2 import id_token
 from pydantic import ValidationError
 
+from burjlens.entitlements.config import PlayStoreSettings
 from burjlens.entitlements.errors import InvalidProofError, StoreUnavailableError
 from burjlens.entitlements.play_schemas import DeveloperNotification, PlaySubscription
-from burjlens.entitlements.settings import PlayStoreSettings
 from burjlens.errors import ApiError
 
 API_URL = "https://androidpublisher.googleapis.com/androidpublisher/v3"
-API_SCOPE = "https://www.googleapis.com/auth/androidpublisher"
 TIMEOUT_SECONDS = 5
 CLOCK_SKEW_SECONDS = 60
 # 410 is returned for a subscription that expired more than 60 days ago.
@@ -34,9 +33,7 @@ class PlayStoreClient:
         self._settings = settings
         self._http = http
         self._auth_request = partial(Request(http), timeout=TIMEOUT_SECONDS)
-        self._credentials = service_account.Credentials.from_service_account_file(  # type: ignore[no-untyped-call]
-            settings.service_account_path, scopes=[API_SCOPE]
-        )
+        self._credentials = settings.load_credentials()
 
     def fetch_subscription(self, purchase_token: str) -> PlaySubscription:
         response = self._send_request("GET", f"subscriptionsv2/tokens/{quote(purchase_token, safe='')}")
@@ -52,19 +49,22 @@ class PlayStoreClient:
             notification = DeveloperNotification.model_validate_json(data)
         except ValidationError as error:
             raise InvalidProofError("message.data is not a developer notification") from error
-        return notification if notification.package_name == self._settings.package_name else None
+        return notification if notification.package_name == self._settings.play_store_package_name else None
 
     def _verify_push_token(self, push_token: str) -> None:
         try:
             claims = id_token.verify_oauth2_token(  # type: ignore[no-untyped-call]
-                push_token, self._auth_request, self._settings.push_audience, CLOCK_SKEW_SECONDS
+                push_token, self._auth_request, self._settings.play_store_push_audience, CLOCK_SKEW_SECONDS
             )
         except TransportError as error:
             raise StoreUnavailableError("Google's signing certificates are unreachable") from error
         except (GoogleAuthError, ValueError) as error:
             raise InvalidPushTokenError from error
         # Google signs a token with this audience for any service account that asks.
-        if claims.get("email") != self._settings.push_service_account or claims.get("email_verified") is not True:
+        if (
+            claims.get("email") != self._settings.play_store_push_service_account
+            or claims.get("email_verified") is not True
+        ):
             raise InvalidPushTokenError
 
     def _send_request(self, method: str, path: str) -> requests.Response:
@@ -73,7 +73,7 @@ class PlayStoreClient:
                 self._credentials.refresh(self._auth_request)
             response = self._http.request(
                 method,
-                f"{API_URL}/applications/{self._settings.package_name}/purchases/{path}",
+                f"{API_URL}/applications/{self._settings.play_store_package_name}/purchases/{path}",
                 headers={"Authorization": f"Bearer {self._credentials.token}"},
                 timeout=TIMEOUT_SECONDS,
             )
@@ -88,4 +88,4 @@ class PlayStoreClient:
 
 
 def create_play_store_client(settings: PlayStoreSettings, http: requests.Session) -> PlayStoreClient | None:
-    return PlayStoreClient(settings, http) if settings.service_account_path else None
+    return PlayStoreClient(settings, http) if settings.play_store_service_account_path else None

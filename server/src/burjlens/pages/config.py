@@ -13,7 +13,7 @@ class PageSettings(EnvironmentSettings):
     app_store_url: HttpUrl | None = None
     play_store_url: HttpUrl | None = None
     apple_team_id: str | None = None
-    android_certificate_fingerprints: CommaSeparatedList = Field(default_factory=list)
+    android_certificate_fingerprints: CommaSeparatedList[str] = Field(default_factory=list)
 
 
 async def get_page_settings(request: Request) -> PageSettings:

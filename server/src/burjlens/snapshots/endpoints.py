@@ -13,7 +13,7 @@ from burjlens.snapshots.cache import SnapshotCache
 from burjlens.snapshots.history import find_building_history
 from burjlens.snapshots.negotiation import select_encoding
 from burjlens.snapshots.outline_store import GZIP_TILE_SUFFIX, OUTLINE_VERSION_PATTERN, OutlineStore
-from burjlens.snapshots.schemas import OUTLINE_TILE_ZOOM, BuildingHistory, OutlineTile, Snapshot
+from burjlens.snapshots.schemas import BUILDING_ID_PATTERN, OUTLINE_TILE_ZOOM, BuildingHistory, OutlineTile, Snapshot
 
 TILE_HEADERS = {"Cache-Control": "public, max-age=31536000, immutable", "Vary": "Accept-Encoding"}
 HISTORY_CACHE_CONTROL = "public, max-age=3600"
@@ -89,7 +89,7 @@ def get_outline_tile(
 
 @router.get("/buildings/{id}/history")
 def get_building_history(
-    building_id: Annotated[str, Path(alias="id", pattern=r"^[A-Za-z0-9_-]{1,64}$")],
+    building_id: Annotated[str, Path(alias="id", pattern=BUILDING_ID_PATTERN)],
     session: DatabaseSession,
     response: Response,
 ) -> BuildingHistory:

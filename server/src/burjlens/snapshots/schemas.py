@@ -9,6 +9,7 @@ from pydantic import Field
 from burjlens.schemas import ApiModel
 
 OUTLINE_TILE_ZOOM = 15
+BUILDING_ID_PATTERN = r"^[A-Za-z0-9_-]{1,64}$"
 
 
 class Emirate(StrEnum):

@@ -11,7 +11,7 @@ import httpx
 from tenacity import RetryCallState, Retrying, retry_if_exception, stop_after_attempt, wait_exponential
 
 from burjlens.pipeline.errors import PipelineError
-from burjlens.sources.settings import SourceSettings
+from burjlens.sources.config import SourceSettings
 
 PROGRESS_INTERVAL_SECONDS = 10
 # An expired download URL gives 403.

@@ -8,8 +8,11 @@ import httpx
 
 from burjlens.pipeline.errors import PipelineError
 from burjlens.pipeline.geography.area_extraction import create_areas_file
+from burjlens.pipeline.geography.areas import AREAS_FILE_NAME
+from burjlens.pipeline.geography.osm import PBF_FILE_NAME
 from burjlens.pipeline.registry import validate_registry_file
 from burjlens.sources.client import SourceClient
+from burjlens.sources.config import SourceSettings
 from burjlens.sources.dubai_portal import (
     COMMUNITIES_DATASET,
     RENTS_DATASET,
@@ -18,14 +21,11 @@ from burjlens.sources.dubai_portal import (
     download_export_file,
     list_newest_export,
 )
-from burjlens.sources.settings import SourceSettings
 from burjlens.sources.staging import StagingArea, open_staging_area
 
 AJMAN_SOURCE_NAME = "ajman-sales"
 # Lists the export that a source directory holds. The build ignores dot files.
 MANIFEST_FILE_NAME = ".export"
-OSM_FILE_NAME = "buildings.osm.pbf"
-AREAS_FILE_NAME = "areas.geojson"
 REQUEST_TIMEOUT_SECONDS = 60
 
 
@@ -82,15 +82,15 @@ def _update_ajman_sales(client: SourceClient, staging_area: StagingArea) -> None
 
 
 def _update_geography(client: SourceClient, staging_area: StagingArea, directory: Path, max_age: timedelta) -> None:
-    paths = [directory / OSM_FILE_NAME, directory / AREAS_FILE_NAME]
+    paths = [directory / PBF_FILE_NAME, directory / AREAS_FILE_NAME]
     if all(path.exists() and time.time() - path.stat().st_mtime < max_age.total_seconds() for path in paths):
         client.report_progress("geography is up to date")
         return
     with staging_area.create_directory() as staged_directory:
         communities_path = _download_communities(client, staged_directory)
-        client.download_file(lambda: str(client.settings.osm_extract_url), staged_directory / OSM_FILE_NAME)
+        client.download_file(lambda: str(client.settings.osm_extract_url), staged_directory / PBF_FILE_NAME)
         client.report_progress("Extracting areas")
-        create_areas_file(staged_directory / OSM_FILE_NAME, communities_path, staged_directory / AREAS_FILE_NAME)
+        create_areas_file(staged_directory / PBF_FILE_NAME, communities_path, staged_directory / AREAS_FILE_NAME)
         directory.mkdir(exist_ok=True)
         for path in paths:
             (staged_directory / path.name).replace(path)

@@ -7,8 +7,8 @@ from sqlalchemy import Engine
 
 from burjlens.pipeline.build import build_snapshot
 from burjlens.snapshots.publishing import publish_build
+from burjlens.sources.config import SourceSettings
 from burjlens.sources.download import download_sources
-from burjlens.sources.settings import SourceSettings
 
 logger = logging.getLogger(__name__)
 

@@ -7,7 +7,7 @@ from sqlalchemy import Engine
 
 from burjlens.accounts import jobs as account_jobs
 from burjlens.entitlements import jobs as entitlement_jobs
-from burjlens.sources.settings import SourceSettings
+from burjlens.sources.config import SourceSettings
 from burjlens.worker.daily_run import run_if_due
 from burjlens.worker.refresh import refresh_snapshot
 

@@ -6,9 +6,18 @@ from shapely import Point
 from burjlens.pipeline.errors import PipelineError
 from burjlens.pipeline.geography.area_extraction import create_areas_file
 from burjlens.pipeline.geography.areas import read_areas
-from tests.pipeline.map_factories import MapElement, create_ring, get_lon_lat, write_osm
+from tests.pipeline.geography.emirates import (
+    ABU_DHABI_M,
+    AJMAN_M,
+    DUBAI_M,
+    EMIRATES,
+    RAK_M,
+    SHARJAH_M,
+    UMM_AL_QUWAIN_M,
+    create_district,
+)
+from tests.pipeline.map_factories import create_ring, get_lon_lat, write_osm
 
-DUBAI_M, ABU_DHABI_M, SHARJAH_M, AJMAN_M, RAK_M, UMM_AL_QUWAIN_M = range(0, 60_000, 10_000)
 COMMUNITY_COORDINATES = " ".join(f"{lon},{lat},0.0" for lon, lat in create_ring(DUBAI_M, 0, 2000))
 COMMUNITIES_KML = f"""<kml xmlns="http://www.opengis.net/kml/2.2"><Document><Placemark>
 <ExtendedData><SchemaData schemaUrl="doc.kml#schema">
@@ -16,24 +25,6 @@ COMMUNITIES_KML = f"""<kml xmlns="http://www.opengis.net/kml/2.2"><Document><Pla
 </SchemaData></ExtendedData>
 <Polygon><outerBoundaryIs><LinearRing><coordinates>{COMMUNITY_COORDINATES}</coordinates></LinearRing></outerBoundaryIs>
 </Polygon></Placemark></Document></kml>""".encode()
-
-
-def create_emirate(east_m, **tags):
-    return MapElement({"boundary": "administrative", "admin_level": "4", **tags}, east_m, size_m=10_000)
-
-
-def create_district(name, east_m, size_m=0, place="suburb"):
-    return MapElement({"place": place, "name": name}, east_m, size_m=size_m)
-
-
-EMIRATES = [
-    create_emirate(DUBAI_M, name="دبي", **{"ISO3166-2": "AE-DU"}),
-    create_emirate(ABU_DHABI_M, name="أبوظبي", **{"name:en": "Abu Dhabi Emirate"}),
-    create_emirate(SHARJAH_M, name="Emirate of Sharjah"),
-    create_emirate(AJMAN_M, name="Ajman"),
-    create_emirate(RAK_M, name="Ras al-Khaimah"),
-    create_emirate(UMM_AL_QUWAIN_M, name="Umm al-Quwain", **{"ISO3166-2": "AE-UQ"}),
-]
 
 
 def extract_areas(directory, elements, communities=None):
