@@ -10,13 +10,17 @@ from sqlalchemy import make_url, text
 from sqlmodel import Session, SQLModel
 
 from burjlens.app import create_app
-from burjlens.config import Settings
 from burjlens.database import create_database_engine
 from burjlens.migration import upgrade_database
 from dev.defaults import DEFAULT_DATABASE_URL
+from tests.factories import create_settings
 
 hypothesis_settings.register_profile("seeded", derandomize=True, deadline=None, database=None)
 hypothesis_settings.load_profile("seeded")
+
+
+def pytest_addoption(parser):
+    parser.addoption("--generated-request-count", type=int, default=20, help="Generated requests for each endpoint.")
 
 
 @pytest.fixture(scope="session")
@@ -68,13 +72,7 @@ def session(engine):
 def settings(engine, database_url, tmp_path):
     data_directory = tmp_path / "data"
     data_directory.mkdir()
-    return Settings(
-        database_url=database_url,
-        data_directory=data_directory,
-        session_secret="test-session-secret-of-at-least-32-characters",
-        smtp_url="smtp://127.0.0.1:1025",
-        mail_from="BurjLens <no-reply@burjlens.example>",
-    )
+    return create_settings(database_url, data_directory)
 
 
 @pytest.fixture

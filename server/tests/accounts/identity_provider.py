@@ -2,8 +2,10 @@
 
 import hashlib
 import json
+import threading
 import time
 import uuid
+from contextlib import contextmanager
 from functools import cache
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from urllib.parse import parse_qsl
@@ -78,3 +80,23 @@ class IdentityProviderServer(ThreadingHTTPServer):
         self.forms = {}
         # Maps a path to the status and body that replace its normal response.
         self.failures = {}
+
+    def create_environment(self):
+        return {
+            "APPLE_TEAM_ID": "TEAM123456",
+            "APPLE_SIGN_IN_KEY_ID": "KEY1234567",
+            "APPLE_SIGN_IN_PRIVATE_KEY": APPLE_CLIENT_KEY_PEM,
+            "APPLE_SIGN_IN_URL": self.url,
+            "GOOGLE_CLIENT_IDS": "web-client, ios-client",
+            "GOOGLE_KEYS_URL": f"{self.url}/certs",
+        }
+
+
+@contextmanager
+def run_identity_provider():
+    with IdentityProviderServer() as server:
+        threading.Thread(target=server.serve_forever, kwargs={"poll_interval": 0.005}).start()
+        try:
+            yield server
+        finally:
+            server.shutdown()

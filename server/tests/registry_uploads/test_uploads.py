@@ -6,10 +6,10 @@ from fastapi.testclient import TestClient
 from burjlens.body_limit import DEFAULT_MAX_BODY_BYTES
 from burjlens.pipeline.registry import read_registry
 from burjlens.registry_uploads.endpoints import MAX_UPLOAD_BYTES
+from tests.factories import OPERATOR_TOKEN
 from tests.sources.fake_publisher import create_registry_csv
 
 URL = "/admin/registry-files"
-OPERATOR_TOKEN = "test-operator-token-of-at-least-32-characters"
 
 
 @pytest.fixture
