@@ -12,7 +12,8 @@ import { getFieldOfViewDeg } from '../domain/lens';
 const CONSTRAINTS: Constraint[] = [{ previewStabilizationMode: 'off' }];
 
 function CameraPreview({ onFieldOfViewChange }: CameraPreviewProps): ReactElement | null {
-  const { reportError } = useService(CRASH_REPORTER);
+  const crashReporter = useService(CRASH_REPORTER);
+  const reportError = (error: unknown): void => crashReporter.reportError(error);
   // A multi-lens device on iOS starts on its ultra-wide lens.
   const device = useCameraDevice('back', { physicalDevices: ['wide-angle'] });
   if (!device) {

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { press } from '../../../../dev/jest/interactions';
 import { launchApp, openTab } from '../../../../dev/jest/testDevice';
@@ -11,7 +11,14 @@ import {
   setForeground,
 } from './arDriver';
 
-const pressButton = async (name: string) => press(await screen.findByRole('button', { name }));
+const TRANSITION_MS = 100;
+
+/** Waits inside act() for the sheet or the tab that the button opens. */
+async function pressButton(name: string) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+  await act(() => new Promise(resolve => setTimeout(resolve, TRANSITION_MS)));
+}
+
 const queryCamera = () => screen.queryByTestId('camera-preview', { includeHiddenElements: true });
 
 describe('a label', () => {
@@ -34,8 +41,8 @@ describe('a label', () => {
   it('is shown only for towers with a price for the chosen size', async () => {
     await launchWithLabels();
 
-    await press(screen.getByTestId('bedroom-chip'));
-    await press(await screen.findByRole('radio', { name: '2BR' }));
+    await pressButton('Bedrooms: Any size');
+    fireEvent.press(await screen.findByRole('radio', { name: '2BR' }));
 
     await waitFor(() => expect(listLabelNames()).toEqual(['Lake Tower']));
   });
