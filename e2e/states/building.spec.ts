@@ -7,7 +7,7 @@ import { expect } from '../support/fixtures';
 type BuildingFilter = (building: Building, rows: PriceFigures[]) => boolean;
 
 const HISTORY_URL = '**/buildings/*/history';
-const HEADER_HEIGHT = 112;
+const HEADER_HEIGHT = 60;
 
 const hasOwnPrices = (row: PriceFigures): boolean =>
   row.rentStatistics?.aggregationLevel === 'BUILDING' && row.buyStatistics?.aggregationLevel === 'BUILDING';
@@ -22,7 +22,9 @@ function findBuilding(snapshot: Snapshot, filter: BuildingFilter): Building {
 /** The generated sample has no listings pages, so the app gets a snapshot whose areas have them. */
 async function serveListingPages(app: AppDriver, snapshot: Snapshot): Promise<void> {
   const areas = snapshot.areas.map(area => ({ ...area, portalAreaIds: { portalA: area.id, portalB: '1' } }));
-  await app.page.route('**/snapshot', route => route.fulfill({ json: { ...snapshot, areas } }));
+  const body = JSON.stringify({ ...snapshot, areas });
+  const headers = { 'X-Uncompressed-Length': String(Buffer.byteLength(body)), 'Access-Control-Expose-Headers': '*' };
+  await app.page.route('**/snapshot', route => route.fulfill({ body, headers, contentType: 'application/json' }));
 }
 
 async function showBuilding(app: AppDriver, filter = isComplete, hasListings = true): Promise<void> {
@@ -39,7 +41,7 @@ async function scrollTo(app: AppDriver, testId: string): Promise<void> {
   const top = await app.page.getByTestId(testId).evaluate(element => element.getBoundingClientRect().top);
   await app.page
     .getByTestId('building-scroll')
-    .evaluate((page, offset) => (page.scrollTop += offset), top - HEADER_HEIGHT);
+    .evaluate((page, offset) => (page.scrollTop += offset), top - HEADER_HEIGHT - app.options.safeAreaInsets.top);
 }
 
 async function showTrend(app: AppDriver, testId: string): Promise<void> {
@@ -58,7 +60,10 @@ async function showCosts(app: AppDriver, mode: 'RENT' | 'BUY', filter = isComple
 async function applyInputs(app: AppDriver, section: string, texts: Record<string, string>): Promise<void> {
   await app.page.getByTestId(`cost-edit-${section}`).click();
   for (const [name, text] of Object.entries(texts)) {
-    await app.page.getByTestId(`cost-field-${name}`).fill(text);
+    const field = app.page.getByTestId(`cost-field-${name}`);
+    // Unlike filling, a click waits for the sheet to stop moving.
+    await field.click();
+    await field.fill(text);
   }
   await app.page.getByTestId('cost-form-apply').click();
 }
@@ -123,6 +128,7 @@ captureState('building-mortgage', async app => {
   await showCosts(app, 'BUY');
   await applyInputs(app, 'MORTGAGE', { mortgageDepositPct: '20', mortgageRatePct: '3.75', mortgageTermYears: '25' });
   await app.page.getByRole('dialog').waitFor({ state: 'detached' });
+
   await scrollTo(app, 'cost-section-PURCHASE');
 });
 

@@ -15,7 +15,7 @@ const SKYLINE = { width: 156, height: 124 };
 const TOWERS = [
   { x: 0, width: 26, height: 62, opacity: 0.08 },
   { x: 32, width: 22, height: 98, opacity: 0.1 },
-  { x: 61, width: 32, height: 124, opacity: 0.2 },
+  { x: 61, width: 32, height: 124, opacity: 0.16 },
   { x: 100, width: 28, height: 88, opacity: 0.13 },
   { x: 134, width: 22, height: 56, opacity: 0.1 },
 ];
@@ -57,7 +57,7 @@ export function Hero({ building, name, areaName, emirateName }: BuildingPageView
       <AppText role="heading" size="title" weight="Bold" color="onFill" maxFontSizeMultiplier={1.5}>
         {name}
       </AppText>
-      <AppText size="label" color="onFill" className="pe-24">
+      <AppText size="label" color="onFill">
         {[areaName, emirateName, height].filter(Boolean).join(' · ')}
       </AppText>
     </View>

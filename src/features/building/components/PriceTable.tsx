@@ -30,17 +30,17 @@ function Cells({ texts, yieldColor, isStacked, onFigureLayout, ...textProps }: C
   } as const;
   return (
     <View className={isStacked ? 'flex-col' : 'flex-row items-center'}>
-      <AppText {...textProps} className={isStacked ? 'w-full' : 'w-1/4'}>
+      <AppText {...textProps} className={isStacked ? 'w-full' : 'w-[18%]'}>
         {name}
       </AppText>
-      <View className={clsx('flex-row', isStacked ? 'w-full' : 'w-3/4')}>
-        <AppText {...figureProps} align={isStacked ? 'start' : 'end'} className="flex-[5]">
+      <View className={clsx('flex-row', isStacked ? 'w-full' : 'w-[82%]')}>
+        <AppText {...figureProps} align={isStacked ? 'start' : 'end'} className="flex-[8]">
           {rent}
         </AppText>
-        <AppText {...figureProps} className="flex-[7]" onLayout={onFigureLayout}>
+        <AppText {...figureProps} className="flex-[10]" onLayout={onFigureLayout}>
           {price}
         </AppText>
-        <AppText {...figureProps} color={yieldColor ?? textProps.color} className="flex-[5]">
+        <AppText {...figureProps} color={yieldColor ?? textProps.color} className="flex-[7]">
           {grossYield}
         </AppText>
       </View>
@@ -57,10 +57,10 @@ interface PriceRowProps {
 }
 
 function PriceRow({ bedroom, figures, isSelected, isStacked, onSelect }: PriceRowProps): ReactElement {
-  const { t } = useTranslation(['building', 'settings']);
+  const { t } = useTranslation('building');
   const text = useCatalogText();
   const { formatAmount, describeRow } = useFigureText();
-  const name = figures ? text.getBedroomName(figures) : t(`settings:bedrooms.${bedroom}`);
+  const name = text.getBedroomName(figures ?? { bedroom, isStudio: false });
   return (
     <Pressable
       role="radio"
@@ -77,6 +77,7 @@ function PriceRow({ bedroom, figures, isSelected, isStacked, onSelect }: PriceRo
       <Cells
         texts={[name, formatAmount(figures, 'RENT'), formatAmount(figures, 'BUY'), text.formatYield(figures)]}
         isStacked={isStacked}
+        size={isStacked ? 'label' : 'body'}
         weight={isSelected ? 'Bold' : 'Medium'}
         color={figures ? 'textPrimary' : 'textSecondary'}
         yieldColor={figures?.grossYieldPct ? 'positive' : 'textSecondary'}

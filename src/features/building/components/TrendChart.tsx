@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Line, Polygon, Polyline } from 'react-native-svg';
 
-import { useFormatters } from '../../../shared/i18n';
+import { useFormatters, useIsRightToLeft } from '../../../shared/i18n';
 import { AppText, DirectionView, useColors } from '../../../shared/ui';
 import { computeTimeTicks, computeValueTicks } from '../domain/chartAxes';
 import { splitAtGaps, type Trend, type TrendPoint } from '../domain/trend';
@@ -22,6 +22,7 @@ export function TrendChart({ trend, description }: { trend: Trend; description: 
   const { t } = useTranslation('building');
   const { formatCompact, formatInteger } = useFormatters();
   const colors = useColors();
+  const textDirection = useIsRightToLeft() ? 'rtl' : 'ltr';
   const [width, setWidth] = useState(0);
   const buildingSegments = splitAtGaps(trend.buildingValues);
   const areaSegments = splitAtGaps(trend.areaValues);
@@ -67,9 +68,11 @@ export function TrendChart({ trend, description }: { trend: Trend; description: 
   ): ReactElement {
     return (
       <View key={text} style={[styles.label, frame, { alignItems }]}>
-        <AppText size="tiny" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
-          {text}
-        </AppText>
+        <DirectionView direction={textDirection}>
+          <AppText size="tiny" color="textSecondary" numberOfLines={1} maxFontSizeMultiplier={MAX_LABEL_FONT_SCALE}>
+            {text}
+          </AppText>
+        </DirectionView>
       </View>
     );
   }

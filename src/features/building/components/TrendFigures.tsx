@@ -10,12 +10,12 @@ import { AREA_LINE_DASHES, TrendChart } from './TrendChart';
 
 const SWATCH = { width: 20, height: 4 };
 
-function LegendRow({ series, isArea }: { series: SeriesText; isArea?: boolean }): ReactElement {
+function LegendItem({ series, isArea }: { series: SeriesText; isArea?: boolean }): ReactElement {
   const color = isArea ? 'textSecondary' : 'brand';
   const stroke = useColors()[color];
   return (
-    <View className="flex-row flex-wrap items-center justify-between gap-x-3">
-      <View className="shrink flex-row items-center gap-2">
+    <View className="flex-1 gap-0.5">
+      <View className="flex-row items-center gap-2">
         <Svg {...SWATCH}>
           <Line
             x2={SWATCH.width}
@@ -30,9 +30,12 @@ function LegendRow({ series, isArea }: { series: SeriesText; isArea?: boolean })
           {series.name}
         </AppText>
       </View>
-      <AppText size="caption" weight="Medium">
-        {series.change}
-      </AppText>
+      <AppText weight="SemiBold">{series.change}</AppText>
+      {series.period ? (
+        <AppText size="tiny" color="textSecondary">
+          {series.period}
+        </AppText>
+      ) : null}
     </View>
   );
 }
@@ -64,8 +67,10 @@ export function TrendFigures({ trend, areaName }: { trend: Trend; areaName: stri
   return (
     <View className="gap-1.5">
       <TrendChart trend={trend} description={`${building.description} ${area.description}`} />
-      <LegendRow series={building} />
-      <LegendRow series={area} isArea />
+      <View className="flex-row gap-3">
+        <LegendItem series={building} />
+        <LegendItem series={area} isArea />
+      </View>
       <View className="flex-row items-center gap-3">
         <AppText size="tiny" color="textSecondary" className="flex-1">
           {t('trend.note')}

@@ -5,8 +5,10 @@ import { computeChange, type Trend, type TrendValues } from '../domain/trend';
 
 export interface SeriesText {
   name: string;
-  /** "Up 12% since Q3 2023" */
+  /** "Up 12%" */
   change: string;
+  /** The first and last quarters that have a value. */
+  period: string | null;
   /** The first and last values, for a screen reader. */
   description: string;
 }
@@ -33,21 +35,21 @@ export function useTrendText(trend: Trend, areaName: string): TrendText {
   function describeSeries(name: string, values: TrendValues): SeriesText {
     const change = computeChange(values);
     if (!change) {
-      return { name, change: t('trend.noChange'), description: `${name}: ${t('trend.noChange')}.` };
+      return { name, change: t('trend.noChange'), period: null, description: `${name}: ${t('trend.noChange')}.` };
     }
     const { first, last, percent } = change;
+    const period = { firstQuarter: quarterNames[first.quarterIndex], lastQuarter: quarterNames[last.quarterIndex] };
     return {
       name,
       change: t(`trend.changes.${getDirection(percent)}`, {
         percent: t('common:units.percent', { value: Math.abs(percent) }),
-        quarter: quarterNames[first.quarterIndex],
       }),
+      period: t('trend.period', period),
       description: t('trend.seriesDescription', {
         name,
         firstValue: formatAed(first.valueAed),
-        firstQuarter: quarterNames[first.quarterIndex],
         lastValue: formatAed(last.valueAed),
-        lastQuarter: quarterNames[last.quarterIndex],
+        ...period,
       }),
     };
   }

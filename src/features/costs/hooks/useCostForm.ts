@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useShowToast } from '../../../shared/ui';
@@ -48,6 +48,12 @@ export function useCostForm(section: SectionName, card: CostCardViewModel): Cost
   });
   const changedEntries = entries.filter(entry => entry.isChanged);
 
+  // The sheet calls `dismiss` after every closing animation, with the closure of the render that began it.
+  const hasUnsavedTextRef = useRef(false);
+  useEffect(() => {
+    hasUnsavedTextRef.current = isOpen && changedEntries.length > 0;
+  });
+
   function saveValues(values: [InputName, number | undefined][]): void {
     card.saveChanges(Object.fromEntries(values));
     setDraft({});
@@ -64,7 +70,7 @@ export function useCostForm(section: SectionName, card: CostCardViewModel): Cost
   }
 
   function dismiss(): void {
-    if (isOpen && changedEntries.length > 0) {
+    if (hasUnsavedTextRef.current) {
       showToast({ text: t('form.unsaved'), action: { label: t('form.resume'), onPress: () => setIsOpen(true) } });
     }
     setIsOpen(false);

@@ -5,9 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
 import { useFormatters } from '../../../shared/i18n';
-import { AppText, Badge, Card, Icon, MAX_CONTROL_FONT_SCALE } from '../../../shared/ui';
+import { AppText, Badge, Card, type FontSizeName, Icon, MAX_CONTROL_FONT_SCALE } from '../../../shared/ui';
 import type { ComparisonRow } from '../domain/comparison';
 import type { ComparisonColumn } from '../hooks/useCompareScreen';
+
+/** By column count. */
+const TEXT_SIZES: Record<number, { name: FontSizeName; value: FontSizeName }> = {
+  2: { name: 'body', value: 'large' },
+  3: { name: 'caption', value: 'body' },
+  4: { name: 'tiny', value: 'caption' },
+};
 
 interface ComparisonHeaderProps {
   columns: ComparisonColumn[];
@@ -26,14 +33,14 @@ export function ComparisonHeader({ columns, onOpenBuilding }: ComparisonHeaderPr
           role="button"
           aria-label={t('comparison.openBuilding', { name })}
           onPress={() => onOpenBuilding(buildingId)}
-          className="min-h-11 flex-1 gap-0.5 active:opacity-60"
+          className="min-h-11 flex-1 gap-0.5 px-0.5 active:opacity-60"
         >
           <AppText
             {...textProps}
-            size={columns.length > 2 ? 'caption' : 'body'}
+            size={TEXT_SIZES[columns.length].name}
             weight="SemiBold"
             color="brand"
-            numberOfLines={3}
+            numberOfLines={4}
           >
             {name}
           </AppText>
@@ -84,7 +91,7 @@ function MetricRow({ row, columns }: { row: ComparisonRow; columns: ComparisonCo
               )}
             >
               <AppText
-                size={columns.length > 3 ? 'label' : 'large'}
+                size={TEXT_SIZES[columns.length].value}
                 weight={cell.isBest ? 'Bold' : 'SemiBold'}
                 color={cell.isBest ? 'positive' : 'textPrimary'}
                 align="center"

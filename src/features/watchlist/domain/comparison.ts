@@ -39,7 +39,7 @@ const METRICS = {
   SIZE: { getValue: ({ figures }) => figures.sizeSqft, format: 'INTEGER', selectBest: Math.max, sources: [] },
   MOVE_IN: {
     getValue: ({ costs }) => costs.moveIn?.totalAed ?? null,
-    format: 'COMPACT',
+    format: 'INTEGER',
     selectBest: Math.min,
     sources: ['RENT'],
   },
