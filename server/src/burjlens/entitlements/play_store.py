@@ -70,7 +70,7 @@ class PlayStoreClient:
     def _send_request(self, method: str, path: str) -> requests.Response:
         try:
             if not self._credentials.valid:
-                self._credentials.refresh(self._auth_request)
+                self._credentials.refresh(self._auth_request)  # type: ignore[no-untyped-call]
             response = self._http.request(
                 method,
                 f"{API_URL}/applications/{self._settings.play_store_package_name}/purchases/{path}",
