@@ -8,8 +8,11 @@ from contextlib import contextmanager
 from http.server import BaseHTTPRequestHandler, ThreadingHTTPServer
 from urllib.parse import parse_qsl, urlsplit
 
+import osmium
+
 from burjlens.sources.config import SourceSettings
 from burjlens.sources.dubai_portal import COMMUNITIES_DATASET, RENTS_DATASET, SALES_DATASET
+from tests.pipeline.map_factories import write_osm
 
 PARTS_PER_PAGE = 2
 COMMUNITIES_KML = b"""<kml xmlns="http://www.opengis.net/kml/2.2"><Placemark>
@@ -24,6 +27,14 @@ def create_registry_csv(amount_aed=1_500_000):
         "emirate,record_type,date,area,project,building,bedrooms,size_sqm,amount_aed,record_count,source\n"
         f"SHJ,sale,2026-06-01,Al Khan,,Test Tower,1,80,{amount_aed},1,Test registry\n"
     ).encode()
+
+
+def create_pbf_extract(directory, elements):
+    write_osm(directory / "extract.osm", elements)
+    with osmium.SimpleWriter(directory / "extract.osm.pbf") as writer:
+        for element in osmium.FileProcessor(directory / "extract.osm"):
+            writer.add(element)
+    return (directory / "extract.osm.pbf").read_bytes()
 
 
 class FakePublisher(ThreadingHTTPServer):

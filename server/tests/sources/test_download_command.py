@@ -1,19 +1,11 @@
 import json
 
-import osmium
 from typer.testing import CliRunner
 
 from burjlens import cli
 from tests.pipeline.geography.emirates import DUBAI_M, EMIRATES, SHARJAH_M, create_district
-from tests.pipeline.map_factories import create_building, write_osm
-
-
-def create_pbf_extract(directory, elements):
-    write_osm(directory / "extract.osm", elements)
-    with osmium.SimpleWriter(directory / "extract.osm.pbf") as writer:
-        for element in osmium.FileProcessor(directory / "extract.osm"):
-            writer.add(element)
-    return (directory / "extract.osm.pbf").read_bytes()
+from tests.pipeline.map_factories import create_building
+from tests.sources.fake_publisher import create_pbf_extract
 
 
 def test_a_download_builds_into_a_snapshot_with_the_extracted_areas(publisher, tmp_path):
