@@ -95,6 +95,42 @@ describe('purchase', () => {
     );
   });
 
+  it('replaces a subscription that is paused or on account hold', async () => {
+    const { nativeModule, service } = createService([{ ...PRO, isPending: true }]);
+
+    await service.purchase('burjlens.pro.yearly');
+
+    expect(nativeModule.purchase).toHaveBeenCalledWith('burjlens.pro.yearly', 'burjlens.pro.monthly', 'pro-proof');
+  });
+
+  it('acknowledges Pro before replacing it', async () => {
+    const { nativeModule, service } = createService([PRO]);
+    let isAcknowledged = false;
+    nativeModule.getUnfinishedPurchaseIds.mockResolvedValue(['pro-proof']);
+    nativeModule.finishPurchase.mockImplementation(async () => (isAcknowledged = true));
+    nativeModule.purchase.mockImplementation(async () =>
+      isAcknowledged ? [INVESTOR] : Promise.reject(createNativeError('refused')),
+    );
+
+    expect(await service.purchase('burjlens.investor.monthly')).toMatchObject({ proof: 'investor-proof' });
+  });
+
+  it('starts even if an earlier purchase fails to finish', async () => {
+    const { nativeModule, service } = createService();
+    nativeModule.getUnfinishedPurchaseIds.mockResolvedValue(['1']);
+    nativeModule.finishPurchase.mockRejectedValue(createNativeError('refused'));
+    nativeModule.purchase.mockResolvedValue([PRO]);
+
+    expect(await service.purchase('burjlens.pro.monthly')).toMatchObject({ proof: 'pro-proof' });
+  });
+
+  it('is refused when the store returns an expired transaction', async () => {
+    const { nativeModule, service } = createService();
+    nativeModule.purchase.mockResolvedValue([{ ...PRO, expiresAtMs: Date.parse('2020-01-01T00:00:00Z') }]);
+
+    await expect(service.purchase('burjlens.pro.monthly')).rejects.toMatchObject({ failure: 'refused' });
+  });
+
   it('does not start when the subscription to replace cannot be read', async () => {
     const { nativeModule, service } = createService();
     nativeModule.getPurchases.mockRejectedValue(createNativeError('offline'));
@@ -136,7 +172,7 @@ describe('purchase', () => {
   it('retries an acknowledgement that timed out, and gives one entitlement', async () => {
     const { nativeModule, service } = createService([PRO]);
     nativeModule.purchase.mockResolvedValue([PRO]);
-    nativeModule.getUnfinishedPurchaseIds.mockResolvedValue(['pro-proof']);
+    nativeModule.getUnfinishedPurchaseIds.mockResolvedValueOnce([]).mockResolvedValue(['pro-proof']);
     nativeModule.finishPurchase.mockRejectedValueOnce(createNativeError('offline'));
 
     const results = [await service.purchase('burjlens.pro.monthly'), await service.currentEntitlement()];
@@ -152,6 +188,34 @@ describe('restore', () => {
     nativeModule.syncPurchases.mockImplementation(async () => nativeModule.getPurchases.mockResolvedValue([PRO]));
 
     expect((await service.restore())?.entitlement.plan).toBe('PRO');
+  });
+});
+
+describe('store timeout', () => {
+  beforeEach(() => jest.useFakeTimers());
+  afterEach(() => jest.useRealTimers());
+
+  it.each([
+    ['getOffers', 'getProducts'],
+    ['currentEntitlement', 'getPurchases'],
+  ] as const)('rejects %s as offline when %s does not settle in 30 seconds', async (method, nativeMethod) => {
+    const { nativeModule, service } = createService();
+    nativeModule[nativeMethod].mockReturnValue(new Promise(() => {}));
+
+    const result = service[method]().catch(error => error);
+    await jest.advanceTimersByTimeAsync(30_000);
+
+    expect(await result).toMatchObject({ failure: 'offline' });
+  });
+
+  it('does not apply to the payment sheet', async () => {
+    const { nativeModule, service } = createService();
+    nativeModule.purchase.mockReturnValue(new Promise(resolve => setTimeout(() => resolve([PRO]), 600_000)));
+
+    const result = service.purchase('burjlens.pro.monthly');
+    await jest.advanceTimersByTimeAsync(600_000);
+
+    expect(await result).toMatchObject({ proof: 'pro-proof' });
   });
 });
 
