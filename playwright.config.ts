@@ -7,6 +7,7 @@ import {
   PORT_OFFSET,
   PORTS,
   REAL_DATA_DIRECTORY,
+  REPOSITORY_ROOT,
 } from './e2e/support/environment';
 import type { AppOptions } from './e2e/support/fixtures';
 
@@ -27,6 +28,7 @@ function createApiServer(port: number, dataDirectory: string) {
     env: {
       DATABASE_URL: getDatabaseUrl(`burjlens_e2e_${port}`),
       DATA_DIRECTORY: dataDirectory,
+      DEV_DIRECTORY: `${REPOSITORY_ROOT}/.dev/e2e-${port}`,
       SMTP_URL: `smtp://127.0.0.1:${PORTS.smtp}`,
     },
   };

@@ -41,3 +41,15 @@ test.describe('in Arabic', () => {
     await expect(app.getRows('watchlist-screen')).toHaveCount(1);
   });
 });
+
+test('a filter sheet opens again after a tap outside closed it', async ({ app, page }) => {
+  await app.launch();
+  await app.openTab('Search');
+  await page.getByTestId('emirate-chip').click();
+  await app.getButton('Cancel').click({ position: { x: 20, y: 20 } });
+  await page.getByRole('dialog').waitFor({ state: 'detached' });
+
+  await page.getByTestId('emirate-chip').click();
+
+  await expect(page.getByRole('radio', { name: 'Sharjah' })).toBeInViewport();
+});

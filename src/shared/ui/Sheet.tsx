@@ -41,15 +41,17 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
   const colors = COLORS[useSystemScheme()];
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+  // Dismissing a modal that the user already closed would keep it from ever opening again.
+  const isPresentedRef = useRef(false);
 
   useEffect(() => {
-    if (!isOpen) {
-      return undefined;
+    if (isOpen) {
+      isPresentedRef.current = true;
+      Keyboard.dismiss();
+      modalRef.current?.present();
+    } else if (isPresentedRef.current) {
+      modalRef.current?.dismiss();
     }
-    const modal = modalRef.current;
-    Keyboard.dismiss();
-    modal?.present();
-    return () => modal?.dismiss();
   }, [isOpen]);
 
   useEffect(() => {
@@ -73,7 +75,10 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
       backdropComponent={Backdrop}
       backgroundStyle={{ backgroundColor: colors.surface, borderRadius: CORNER_RADIUS }}
       handleIndicatorStyle={{ backgroundColor: colors.divider }}
-      onDismiss={onClose}
+      onDismiss={() => {
+        isPresentedRef.current = false;
+        onClose();
+      }}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View

@@ -5,16 +5,14 @@ import { Platform } from 'react-native';
 
 import { getApiErrorCode, isConnectionError } from '../../../shared/api';
 import { useService } from '../../../shared/di';
+import { SUBSCRIPTION_URLS } from '../../../shared/storeUrls';
 import { useOpenUrl, useShowToast } from '../../../shared/ui';
 import { SESSION_SERVICE } from '../application/services';
 import { useSession } from './useSession';
 
 // A no-break space keeps each name on one line, which right-to-left text needs.
-const APP_STORE = { name: 'App\u00a0Store', subscriptionsUrl: 'https://apps.apple.com/account/subscriptions' };
-const PLAY_STORE = {
-  name: 'Google\u00a0Play',
-  subscriptionsUrl: 'https://play.google.com/store/account/subscriptions',
-};
+const APP_STORE = { name: 'App\u00a0Store', subscriptionsUrl: SUBSCRIPTION_URLS.APPLE };
+const PLAY_STORE = { name: 'Google\u00a0Play', subscriptionsUrl: SUBSCRIPTION_URLS.GOOGLE };
 
 type DeletionFailure = 'unreachable' | 'sessionEnded' | 'unknown';
 

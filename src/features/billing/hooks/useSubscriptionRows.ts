@@ -1,16 +1,12 @@
 import { useTranslation } from 'react-i18next';
 
 import { useService } from '../../../shared/di';
+import { SUBSCRIPTION_URLS } from '../../../shared/storeUrls';
 import { useOpenUrl, useShowToast } from '../../../shared/ui';
 import { BILLING_SERVICE } from '../application/tokens';
 import type { Store } from '../domain/entitlement';
 import { useEntitlement } from './usePlan';
 import { useStoreAction } from './useStoreAction';
-
-const MANAGEMENT_URLS: Record<Store, string> = {
-  APPLE: 'https://apps.apple.com/account/subscriptions',
-  GOOGLE: 'https://play.google.com/store/account/subscriptions',
-};
 
 interface SubscriptionRowsViewModel {
   /** The store that bills the current plan, which for an account's plan can be the other platform's. */
@@ -40,6 +36,6 @@ export function useSubscriptionRows(): SubscriptionRowsViewModel {
     store,
     isRestoring: runningAction !== null,
     restorePurchases: () => startAction('restore'),
-    openManagementPage: () => openUrl(MANAGEMENT_URLS[store]),
+    openManagementPage: () => openUrl(SUBSCRIPTION_URLS[store]),
   };
 }
