@@ -13,6 +13,8 @@ const hasOwnPrices = (row: PriceFigures): boolean =>
   row.rentStatistics?.aggregationLevel === 'BUILDING' && row.buyStatistics?.aggregationLevel === 'BUILDING';
 const isComplete: BuildingFilter = (building, rows) =>
   building.emirate === 'DXB' && rows.length === 3 && rows.every(hasOwnPrices);
+const isAreaLevel: BuildingFilter = (_, rows) =>
+  rows.length === 3 && rows.every(row => row.rentStatistics?.aggregationLevel === 'AREA');
 
 function findBuilding(snapshot: Snapshot, filter: BuildingFilter): Building {
   const listRows = ({ id }: Building) => snapshot.estimates.filter(estimate => estimate.buildingId === id);
@@ -80,12 +82,13 @@ captureState('building-full', app => showBuilding(app));
 
 captureState('building-missing-bedroom-type', app => showBuilding(app, (_, rows) => rows.length === 2));
 
-captureState('building-area-level-estimate', app =>
-  showBuilding(
-    app,
-    (_, rows) => rows.length === 3 && rows.every(row => row.rentStatistics?.aggregationLevel === 'AREA'),
-  ),
-);
+captureState('building-area-level-estimate', app => showBuilding(app, isAreaLevel));
+
+captureState('building-selected-row', async app => {
+  await showBuilding(app, isAreaLevel);
+  await app.page.getByTestId('price-row-BR3').click();
+  await scrollTo(app, 'price-table');
+});
 
 captureState('building-no-prices', app => showBuilding(app, (_, rows) => rows.length === 0));
 

@@ -35,7 +35,7 @@ export function PageHeader({ title, isScrolled, onShare }: PageHeaderProps): Rea
         <IconButton icon={Share} color={color} label={t('actions.share')} testID="share-button" onPress={onShare} />
       </StackHeader>
       {isScrolled && (
-        <View className="absolute -bottom-2.5 left-0 right-0 items-center">
+        <View className="absolute left-0 right-0 top-full -mt-2.5 items-center">
           <SampleBadge />
         </View>
       )}

@@ -26,7 +26,7 @@ function LegendItem({ series, isArea }: { series: SeriesText; isArea?: boolean }
             strokeDasharray={isArea ? AREA_LINE_DASHES : undefined}
           />
         </Svg>
-        <AppText size="caption" weight="SemiBold" color={color} className="shrink">
+        <AppText size="caption" weight="SemiBold" color={color} numberOfLines={1} className="shrink">
           {series.name}
         </AppText>
       </View>

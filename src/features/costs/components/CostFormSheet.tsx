@@ -9,8 +9,10 @@ import type { CostField, CostFormViewModel } from '../hooks/useCostForm';
 const MAX_INPUT_LENGTH = 16;
 
 function NumberField({ field }: { field: CostField }): ReactElement {
+  // A price has too many digits for half of a small screen.
+  const widthClass = field.name === 'buyAed' ? 'w-full' : 'min-w-[136px] grow basis-2/5';
   return (
-    <View className="min-w-[136px] grow basis-2/5">
+    <View className={widthClass}>
       <TextField
         testID={`cost-field-${field.name}`}
         label={field.label}

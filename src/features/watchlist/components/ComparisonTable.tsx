@@ -9,6 +9,9 @@ import { AppText, Badge, Card, type FontSizeName, Icon, MAX_CONTROL_FONT_SCALE }
 import type { ComparisonRow } from '../domain/comparison';
 import type { ComparisonColumn } from '../hooks/useCompareScreen';
 
+// Any larger, and words break in a narrow column.
+const MAX_NAME_FONT_SCALE = 1.2;
+
 /** By column count. */
 const TEXT_SIZES: Record<number, { name: FontSizeName; value: FontSizeName }> = {
   2: { name: 'body', value: 'large' },
@@ -24,16 +27,16 @@ interface ComparisonHeaderProps {
 /** The building names, above the table's columns. */
 export function ComparisonHeader({ columns, onOpenBuilding }: ComparisonHeaderProps): ReactElement {
   const { t } = useTranslation('costs');
-  const textProps = { align: 'center', maxFontSizeMultiplier: MAX_CONTROL_FONT_SCALE } as const;
+  const textProps = { align: 'center', maxFontSizeMultiplier: MAX_NAME_FONT_SCALE } as const;
   return (
-    <View className="flex-row gap-1 px-6 pb-2 pt-1">
+    <View className="flex-row gap-1 px-4 pb-2 pt-1">
       {columns.map(({ buildingId, name, areaName, studioLabel }) => (
         <Pressable
           key={buildingId}
           role="button"
           aria-label={t('comparison.openBuilding', { name })}
           onPress={() => onOpenBuilding(buildingId)}
-          className="min-h-11 flex-1 gap-0.5 px-0.5 active:opacity-60"
+          className="min-h-11 flex-1 gap-0.5 active:opacity-60"
         >
           <AppText
             {...textProps}

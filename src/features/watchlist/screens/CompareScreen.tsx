@@ -76,16 +76,13 @@ export function CompareScreen({ route }: NativeStackScreenProps<StackParams, 'Co
         </EmptyState>
       ) : (
         <>
-          <View className="gap-1 px-4 pb-1">
-            <View className="flex-row justify-center">
-              <SampleBadge />
-            </View>
+          <View className="items-center gap-1 px-4 pb-1">
+            <SampleBadge />
             <SegmentedControl
               label={t('settings:bedroomTitle')}
               options={BEDROOMS.map(value => ({ value, label: t(`settings:bedrooms.${value}`) }))}
               value={viewModel.bedroom}
               onChange={viewModel.setBedroom}
-              isFullWidth
             />
           </View>
           <ComparisonHeader columns={columns} onOpenBuilding={viewModel.openBuilding} />
