@@ -1,12 +1,15 @@
 // The entry point of debug builds: native adapters, except for what a development build cannot have.
 import { createNativeAdapters, registerApp } from '../src/app/bootstrap';
 
-import { NativeModules } from 'react-native';
+import { LogBox, NativeModules } from 'react-native';
 
 import { createIdentityFakes } from './account.fake';
 import { createBillingFakes } from './billing.fake';
 
 const API_PORT = 8000;
+
+// @gorhom/bottom-sheet passes dependency arrays to Reanimated, which ignores them on a phone.
+LogBox.ignoreLogs(['Dependencies should only be used on the web']);
 
 // The API runs on the computer that serves the bundle.
 const metroHost = new URL(NativeModules.SourceCode.getConstants().scriptURL).hostname;
