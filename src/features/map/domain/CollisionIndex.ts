@@ -32,21 +32,37 @@ export class CollisionIndex<Item extends Box = Box> {
 
   /** Returns false, and adds nothing, if `item` overlaps another. */
   addIfFree(item: Item): boolean {
-    const isFree = !this.findOverlap(item);
+    const isFree = !this.hasOverlap(item);
     if (isFree) {
       this.add(item);
     }
     return isFree;
   }
 
-  /** Returns the earliest added item that overlaps `box`. */
-  findOverlap(box: Box): Item | undefined {
+  hasOverlap(box: Box): boolean {
     const { x, y, width, height } = box;
     for (const item of this.buckets.get(getBucketId(box)) ?? []) {
       if (Math.abs(item.y - y) < (item.height + height) / 2 && Math.abs(item.x - x) < (item.width + width) / 2) {
-        return item;
+        return true;
       }
     }
-    return undefined;
+    return false;
+  }
+
+  /** Searches the adjacent buckets only, so it finds an item at least where `hasOverlap` does. */
+  findNearest(point: Point): Item | undefined {
+    const { x, y } = point;
+    let nearestItem: Item | undefined;
+    let nearestSquaredDistance = Infinity;
+    for (const item of this.buckets.get(getBucketId(point)) ?? []) {
+      const deltaX = item.x - x;
+      const deltaY = item.y - y;
+      const squaredDistance = deltaX * deltaX + deltaY * deltaY;
+      if (squaredDistance < nearestSquaredDistance) {
+        nearestItem = item;
+        nearestSquaredDistance = squaredDistance;
+      }
+    }
+    return nearestItem;
   }
 }

@@ -119,7 +119,7 @@ export function layOutBuildingMarkers(candidates: MarkerCandidate[], options: La
   for (const candidate of remainder) {
     if (
       dots.length < MAX_DOT_COUNT &&
-      !priceBoxes.findOverlap(createBox(candidate.point, DOT_CLEARANCE)) &&
+      !priceBoxes.hasOverlap(createBox(candidate.point, DOT_CLEARANCE)) &&
       dotBoxes.addIfFree(createBox(candidate.point, DOT_FOOTPRINT))
     ) {
       dots.push(candidate);

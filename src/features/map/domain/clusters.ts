@@ -16,29 +16,31 @@ const EXPANSION_MARGIN: Size = { width: 120, height: 360 };
 const MAX_EXPANSION_ZOOM = MIN_UNCLUSTERED_ZOOM + 2;
 
 export interface Cluster {
-  /** The id of its fullest cell, which does not depend on the viewport. */
+  /** The id of the cell that it is drawn on, which does not depend on the viewport. */
   id: number;
   coordinate: Coordinate;
   cells: GridCell[];
   buildingCount: number;
 }
 
-/** Each cell, the fullest first, starts a cluster unless its marker would overlap one that it can join instead. */
+/** Each cell, the fullest first, starts a cluster if its marker fits. Then every cell joins the nearest cluster. */
 export function createClusters(cells: GridCell[], zoom: number, { width, height }: Size): Cluster[] {
   const worldSize = getWorldSize(zoom);
   const collisionIndex = new CollisionIndex<Box & { cluster: Cluster }>();
   const clusters: Cluster[] = [];
-  for (const cell of cells) {
-    const box = { x: cell.point.x * worldSize, y: cell.point.y * worldSize, width, height };
-    let cluster = collisionIndex.findOverlap(box)?.cluster;
-    if (!cluster) {
-      cluster = { id: cell.id, coordinate: cell.centroid, cells: [], buildingCount: 0 };
+  const boxes = cells.map(({ point }) => ({ x: point.x * worldSize, y: point.y * worldSize, width, height }));
+  cells.forEach((cell, index) => {
+    if (!collisionIndex.hasOverlap(boxes[index])) {
+      const cluster = { id: cell.id, coordinate: cell.centroid, cells: [], buildingCount: 0 };
       clusters.push(cluster);
-      collisionIndex.add({ ...box, cluster });
+      collisionIndex.add({ ...boxes[index], cluster });
     }
+  });
+  cells.forEach((cell, index) => {
+    const { cluster } = collisionIndex.findNearest(boxes[index])!;
     cluster.cells.push(cell);
     cluster.buildingCount += cell.buildings.length;
-  }
+  });
   return clusters;
 }
 

@@ -19,7 +19,7 @@ export interface TypicalPrice {
 }
 
 export function groupAmounts(items: PricedBuilding[]): AmountsByUnitType {
-  const groups: AmountsByUnitType = UNIT_TYPES.map(() => []);
+  const groups: AmountsByUnitType = [[], [], [], []];
   for (const { figures, amountAed } of items) {
     if (figures !== null && amountAed !== null) {
       groups[UNIT_TYPE_INDEXES[figures.isStudio ? 'STUDIO' : figures.bedroom]].push(amountAed);
@@ -30,7 +30,7 @@ export function groupAmounts(items: PricedBuilding[]): AmountsByUnitType {
 
 /** Returns the lower median of the most common unit type, so that the figure never mixes studios with 3BRs. */
 export function computeTypicalPrice(cellAmounts: AmountsByUnitType[]): TypicalPrice | null {
-  const counts = UNIT_TYPES.map(() => 0);
+  const counts = [0, 0, 0, 0];
   for (const groups of cellAmounts) {
     for (let index = 0; index < counts.length; index++) {
       counts[index] += groups[index].length;

@@ -9,8 +9,8 @@ export const STREET_ZOOM = 16;
 /** The width of the world at zoom 0, as Google Maps defines it. */
 const WORLD_SIZE_PT = 256;
 const ZOOM_STEP = 0.5;
-/** A focused building is this far above the view's centre: midway between the controls and the summary sheet. */
-const FOCUS_OFFSET_PT = 72;
+/** A focused building is this far above the view's centre: between the controls and the summary sheet. */
+const FOCUS_OFFSET_PT = 96;
 
 export interface Point {
   x: number;

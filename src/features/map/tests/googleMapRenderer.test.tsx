@@ -52,14 +52,18 @@ function getNativeProps() {
 }
 
 function emitMapReady() {
-  act(() => getNativeProps().onMapReady());
+  act(() => {
+    getNativeProps().onMapReady();
+  });
 }
 
 function emitCameraIdle(camera: MapCamera, { isGesture = false, width = SIZE.width } = {}) {
   const { north, south, east, west } = getViewportBounds({ ...camera, width, height: SIZE.height });
   const { lat: latitude, lon: longitude } = camera.center;
   const region: Region = { latitude, longitude, latitudeDelta: north - south, longitudeDelta: east - west };
-  act(() => getNativeProps().onRegionChangeComplete({ nativeEvent: { region, isGesture } }));
+  act(() => {
+    getNativeProps().onRegionChangeComplete({ nativeEvent: { region, isGesture } });
+  });
 }
 
 function renderIdleMap(props?: Partial<MapViewProps>) {

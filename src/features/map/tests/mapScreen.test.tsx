@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 
 import { press } from '../../../../dev/jest/interactions';
 import { createTestDevice, launchApp, setOnline } from '../../../../dev/jest/testDevice';
@@ -21,6 +21,13 @@ async function openMapAtTower(fields: Partial<Snapshot> = {}, settings?: Partial
 async function openSummary() {
   fireEvent.press(screen.getByTestId(/^map-(marker|dot)-way-1$/));
   return within(await screen.findByTestId('map-summary'));
+}
+
+/** Waits until the page has also requested its trend, which would otherwise settle after the test. */
+async function findBuildingPage() {
+  const page = await screen.findByTestId('building-screen');
+  await waitFor(() => expect(screen.queryByTestId('trend-LOADING')).not.toBeOnTheScreen());
+  return page;
 }
 
 describe('markers', () => {
@@ -135,7 +142,7 @@ describe('the summary', () => {
 
     fireEvent.press((await openSummary()).getByRole('button', { name: 'Open full page' }));
 
-    expect(await screen.findByTestId('building-screen')).toBeOnTheScreen();
+    expect(await findBuildingPage()).toHaveTextContent(/Test Tower 1/);
   });
 
   it('closes with its button', async () => {
@@ -171,7 +178,7 @@ describe('the summary', () => {
 
 describe('"Show on map"', () => {
   async function showOnMap() {
-    fireEvent.press(await screen.findByRole('button', { name: 'Show on map' }));
+    fireEvent.press(within(await findBuildingPage()).getByRole('button', { name: 'Show on map' }));
     const summary = await screen.findByTestId('map-summary');
     await screen.findByTestId('map-base');
     return summary;

@@ -107,6 +107,17 @@ describe('clusters', () => {
     );
   });
 
+  it('give a building to the nearest cluster, not to the largest that reaches it', () => {
+    const offsetsPt = [0, 0, 0, 130, 130, 90];
+    const buildings = offsetsPt.map((x, index) =>
+      createBuilding({ id: `way-${index}`, ...offsetCoordinate(CENTER, { x, y: 0 }, 12) }),
+    );
+
+    const { clusters } = createSource({ buildings })(12);
+
+    expect(clusters.map(cluster => cluster.buildingCount)).toEqual([3, 3]);
+  });
+
   it('show the median price, which an outlier does not move', () => {
     const estimates = [90_000, 9_000_000, 80_000].map((rentAedYear, index) =>
       createEstimate({ buildingId: `way-${index}`, rentAedYear }),
