@@ -13,6 +13,9 @@ import {
 import type { Snapshot } from '../../catalog';
 import { SETTINGS_STORE } from '../../settings';
 
+// The tab bar updates its state on a timer after a switch.
+const TAB_TRANSITION_MS = 100;
+
 async function showPage(fields: Partial<Snapshot> = {}): Promise<TestDevice> {
   const device = createTestDevice({ snapshot: createSnapshot(fields) });
   await launchApp(device);
@@ -94,8 +97,9 @@ it('leads from an unknown id to Search', async () => {
   await act(async () => device.links.receiveUrl('burjlens://b/way-404'));
 
   await press(await screen.findByRole('button', { name: 'Search buildings' }));
+  await act(() => new Promise(resolve => setTimeout(resolve, TAB_TRANSITION_MS)));
 
-  expect(await screen.findByTestId('search-field')).toBeOnTheScreen();
+  expect(screen.getByTestId('search-field')).toBeOnTheScreen();
 });
 
 describe('listings', () => {
