@@ -3,7 +3,10 @@ from sqlalchemy import Connection
 from sqlmodel import SQLModel
 
 # These imports register every table model in SQLModel.metadata.
-import burjlens.app
+import burjlens.accounts.models
+import burjlens.entitlements.models
+import burjlens.snapshots.models
+import burjlens.watchlists.models
 import burjlens.worker.models  # noqa: F401
 from burjlens.config import DatabaseSettings
 from burjlens.database import create_database_engine

@@ -38,6 +38,8 @@ class AppleClient:
         self._settings = settings
         self._private_key = jwt.Key.load(private_key.get_secret_value(), "ES256")
         self._decoder = IdentityTokenDecoder(f"{settings.apple_sign_in_url}/auth/keys", [ISSUER], [APP_BUNDLE_ID])
+        # Loading the certificate store takes longer than the rest of a sign-in.
+        self._ssl_context = httpx.create_ssl_context()
 
     def verify_credentials(self, credentials: AppleCredentials) -> VerifiedIdentity:
         claims = self._decoder.decode_token(credentials.identity_token)
@@ -55,9 +57,10 @@ class AppleClient:
         return str(response.json()["refresh_token"])
 
     def _post_form(self, path: str, **fields: str) -> httpx.Response:
+        url = self._settings.apple_sign_in_url + path
         form = {"client_id": APP_BUNDLE_ID, "client_secret": self._create_client_secret(), **fields}
         try:
-            response = httpx.post(self._settings.apple_sign_in_url + path, data=form, timeout=PROVIDER_TIMEOUT_SECONDS)
+            response = httpx.post(url, data=form, timeout=PROVIDER_TIMEOUT_SECONDS, verify=self._ssl_context)
             if response.status_code == httpx.codes.BAD_REQUEST and "invalid_grant" in response.text:
                 raise InvalidIdentityError("Apple reported invalid_grant")
             return response.raise_for_status()

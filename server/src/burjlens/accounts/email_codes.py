@@ -39,16 +39,18 @@ class EmailCodeService:
     def send_code(self, email: str, purpose: CodePurpose, language: Language) -> None:
         """Replaces the previous code. The mail is sent after the response."""
         limits = self.rate_limits
-        enforce_rate_limit(self.session, self._hash("request", self.client_key), limits.code_requests_per_client)
-        enforce_rate_limit(self.session, self._hash("address", email), limits.code_requests_per_address)
+        enforce_rate_limit(
+            self.session, self._compute_hash("request", self.client_key), limits.code_requests_per_client
+        )
+        enforce_rate_limit(self.session, self._compute_hash("address", email), limits.code_requests_per_address)
 
         code = f"{secrets.randbelow(10**CODE_LENGTH):0{CODE_LENGTH}d}"
         values = {
-            "code_hash": self._hash(purpose, email, code),
+            "code_hash": self._compute_hash(purpose, email, code),
             "attempt_count": 0,
             "expires_at": get_current_time() + CODE_LIFETIME,
         }
-        statement = insert(EmailCode).values(email_hash=self._hash(purpose, email), **values)
+        statement = insert(EmailCode).values(email_hash=self._compute_hash(purpose, email), **values)
         self.session.exec(statement.on_conflict_do_update(index_elements=["email_hash"], set_=values))
         self.session.commit()
 
@@ -57,22 +59,24 @@ class EmailCodeService:
 
     def consume_code(self, email: str, purpose: CodePurpose, code: str) -> None:
         """Raises ApiError unless `code` is valid. The code is spent when the caller commits."""
-        enforce_rate_limit(self.session, self._hash("check", self.client_key), self.rate_limits.code_checks_per_client)
+        enforce_rate_limit(
+            self.session, self._compute_hash("check", self.client_key), self.rate_limits.code_checks_per_client
+        )
 
         # The row lock serializes concurrent attempts.
-        stored = self.session.get(EmailCode, self._hash(purpose, email), with_for_update=True)
+        stored = self.session.get(EmailCode, self._compute_hash(purpose, email), with_for_update=True)
         invalid_code_error = ApiError(400, "invalid_code", "The code is wrong, expired or already used")
         if stored is None or stored.expires_at <= get_current_time():
             raise invalid_code_error
         if stored.attempt_count >= MAX_ATTEMPT_COUNT:
             raise ApiError(429, "too_many_attempts", f"A code allows {MAX_ATTEMPT_COUNT} attempts; request a new one")
-        if not hmac.compare_digest(stored.code_hash, self._hash(purpose, email, code)):
+        if not hmac.compare_digest(stored.code_hash, self._compute_hash(purpose, email, code)):
             stored.attempt_count += 1
             self.session.commit()
             raise invalid_code_error
         self.session.delete(stored)
 
-    def _hash(self, *parts: str) -> str:
+    def _compute_hash(self, *parts: str) -> str:
         return compute_keyed_hash(self.settings.session_secret, *parts)
 
 

@@ -19,12 +19,12 @@ def write_build_files(output_directory: Path, files: Mapping[str, bytes], tiles:
             staged_paths = {name: Path(staging_name, str(index)) for index, name in enumerate(contents)}
             for name, content in contents.items():
                 staged_paths[name].write_bytes(content)
-            _move_into_place(staged_paths, output_directory)
+            _move_staged_files(staged_paths, output_directory)
     except OSError as error:
         raise PipelineError(f"{output_directory}: cannot write the build: {error}") from error
 
 
-def _move_into_place(staged_paths: Mapping[str, Path], output_directory: Path) -> None:
+def _move_staged_files(staged_paths: Mapping[str, Path], output_directory: Path) -> None:
     outlines_directory = output_directory / OUTLINES_DIRECTORY_NAME
     outlines_directory.mkdir(exist_ok=True)
     # The snapshot is removed first and moved last, so an interrupted move leaves nothing that could be published.

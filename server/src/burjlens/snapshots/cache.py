@@ -68,7 +68,7 @@ class SnapshotCache:
         now = time.monotonic()
         if self._recheck_task is None and now - self._checked_at >= RECHECK_INTERVAL_SECONDS:
             self._checked_at = now
-            self._recheck_task = asyncio.create_task(self._recheck())
+            self._recheck_task = asyncio.create_task(self._recheck_snapshot())
         if self._recheck_task is not None:
             await asyncio.wait([self._recheck_task], timeout=max(0, self._checked_at + RECHECK_WAIT_SECONDS - now))
         return self._snapshot
@@ -77,7 +77,7 @@ class SnapshotCache:
         if self._recheck_task is not None:
             await self._recheck_task
 
-    async def _recheck(self) -> None:
+    async def _recheck_snapshot(self) -> None:
         try:
             await asyncio.to_thread(self._load_if_changed)
         except SQLAlchemyError as error:

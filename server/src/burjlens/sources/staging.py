@@ -36,9 +36,9 @@ class StagingArea:
         try:
             staged_directory.rename(source_directory)
         finally:
-            self.recover()
+            self.restore_backups()
 
-    def recover(self) -> None:
+    def restore_backups(self) -> None:
         """Restores a source whose replacement was interrupted, and removes partial files."""
         for backup in list(self._backup_directory.glob("*")):
             if not self.get_source_directory(backup.name).exists():
@@ -57,7 +57,7 @@ def open_staging_area(data_directory: Path) -> Iterator[StagingArea]:
         except BlockingIOError as error:
             raise DownloadError(f"Another download into {data_directory} is running") from error
         staging_area = StagingArea(data_directory)
-        staging_area.recover()
+        staging_area.restore_backups()
         yield staging_area
 
 

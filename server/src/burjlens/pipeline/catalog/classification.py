@@ -74,7 +74,11 @@ def _is_sold_off_plan_only(matches: Sequence[Match]) -> bool:
 
 def _find_residential_districts(footprints: Sequence[Footprint], selected: set[Footprint]) -> set[str]:
     """Return the ids of the areas where apartment buildings far outnumber other multi-storey buildings of known use."""
-    known = [f for f in footprints if is_multi_storey(f) and (f in selected or has_other_use(f))]
+    known = [
+        footprint
+        for footprint in footprints
+        if is_multi_storey(footprint) and (footprint in selected or has_other_use(footprint))
+    ]
     known_counts = Counter(footprint.area.id for footprint in known)
     residential_counts = Counter(footprint.area.id for footprint in known if footprint in selected)
     return {

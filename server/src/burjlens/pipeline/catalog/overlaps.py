@@ -30,8 +30,9 @@ def merge_nodes_into_outlines(footprints: Sequence[Footprint]) -> list[Footprint
 
 def name_towers_after_podiums(footprints: Sequence[Footprint]) -> None:
     """Turn "Tower 1" on the podium "Beach Isle" into "Beach Isle Tower 1". An unnamed tower takes the podium's name."""
-    podiums = [f for f in footprints if f.outline is not None and f.name and parse_name(f.name).is_distinctive]
-    towers = [f for f in footprints if (f.height_m or 0) >= MIN_TOWER_HEIGHT_M and f.outline is not None]
+    outlines = [footprint for footprint in footprints if footprint.outline is not None]
+    podiums = [outline for outline in outlines if outline.name and parse_name(outline.name).is_distinctive]
+    towers = [outline for outline in outlines if (outline.height_m or 0) >= MIN_TOWER_HEIGHT_M]
     for podium, tower in _find_contained(podiums, towers):
         # On "Shams 3 & 4" it is unknown which tower is which.
         if (

@@ -58,7 +58,7 @@ class Deals:
     def select_rows(self, selection: Selection, bedroom_count: int | None) -> IntArray:
         """A `bedroom_count` of None selects every bedroom count."""
         parts = [self.rows_by_name.get((selection.level, *name), NO_ROWS) for name in selection.names]
-        rows = np.concatenate([NO_ROWS, *parts])
+        rows = parts[0] if len(parts) == 1 else np.concatenate([NO_ROWS, *parts])
         return rows if bedroom_count is None else rows[self.bedroom_count[rows] == bedroom_count]
 
     def create_area_type_ids(self, rows: IntArray) -> IntArray:

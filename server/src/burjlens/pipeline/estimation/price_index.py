@@ -34,7 +34,7 @@ class Curve:
     age_days: list[float]
     values: list[float]
 
-    def evaluate(self, age_days: IntArray) -> FloatArray:
+    def interpolate_values(self, age_days: IntArray) -> FloatArray:
         return np.interp(age_days, self.age_days, self.values)
 
 
@@ -50,15 +50,15 @@ def compute_time_adjustments(
     for _ in range(ITERATION_COUNT):
         residuals = log_amounts - compute_group_medians(log_amounts - emirate_levels - area_levels, unit_type_ids)
         emirate_curve = _fit_curve(age_days[is_usable], residuals[is_usable], MIN_EMIRATE_PERIOD_SAMPLE_SIZE)
-        emirate_levels = emirate_curve.evaluate(age_days)
+        emirate_levels = emirate_curve.interpolate_values(age_days)
         for rows in area_rows:
             usable = rows[is_usable[rows]]
             area_curve = _fit_curve(
                 age_days[usable], residuals[usable] - emirate_levels[usable], MIN_AREA_PERIOD_SAMPLE_SIZE
             )
-            area_levels[rows] = area_curve.evaluate(age_days[rows]) - area_curve.values[0]
+            area_levels[rows] = area_curve.interpolate_values(age_days[rows]) - area_curve.values[0]
 
-    current_level, earlier_level = emirate_curve.evaluate(np.array([0, TREND_DAYS]))
+    current_level, earlier_level = emirate_curve.interpolate_values(np.array([0, TREND_DAYS]))
     extrapolation = (current_level - earlier_level) * EXTRAPOLATION_DAYS / TREND_DAYS
     adjustments: FloatArray = current_level + extrapolation - emirate_levels - area_levels
     return adjustments

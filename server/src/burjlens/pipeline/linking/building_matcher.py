@@ -50,12 +50,13 @@ def match_buildings(
         for candidate in best
     }
 
-    matches = defaultdict(list)
+    matches: dict[Footprint, list[Match]] = defaultdict(list)
     for best in map(_select_best, by_registry_name.values()):
         if is_one_development([candidate.footprint for candidate in best]):
             for candidate in filter(accepted_for_outlines.__contains__, best):
                 method = _get_method(candidate)
-                matches[candidate.footprint] += [Match(e, method) for e in entries_by_name[candidate.registry_name]]
+                named_entries = entries_by_name[candidate.registry_name]
+                matches[candidate.footprint] += [Match(entry, method) for entry in named_entries]
     return dict(matches)
 
 

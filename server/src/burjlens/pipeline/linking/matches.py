@@ -28,4 +28,6 @@ class Match:
 
 
 def is_one_development(footprints: Sequence[Footprint]) -> bool:
-    return all(a.measure_distance_m(b) <= MAX_DEVELOPMENT_SPAN_M for a, b in combinations(footprints, 2))
+    return all(
+        first.measure_distance_m(second) <= MAX_DEVELOPMENT_SPAN_M for first, second in combinations(footprints, 2)
+    )

@@ -6,7 +6,7 @@ from collections.abc import Iterable
 from dataclasses import dataclass
 
 from rapidfuzz import process
-from rapidfuzz.distance import DamerauLevenshtein
+from rapidfuzz.distance import OSA
 
 from burjlens.pipeline.linking.names import Difference, ParsedName, compare_developments, normalize_text, parse_name
 from burjlens.snapshots.schemas import Area
@@ -58,7 +58,8 @@ class NameIndex:
         key = _get_index_key(query)
         if not query.stem:
             return self._spellings.get(key, [])
-        close_keys = process.extract(key, self._keys, scorer=DamerauLevenshtein.distance, score_cutoff=1, limit=None)
+        # Up to distance 1, OSA equals Damerau-Levenshtein, and has a much faster bit-parallel implementation.
+        close_keys = process.extract(key, self._keys, scorer=OSA.distance, score_cutoff=1, limit=None)
         return [spelling for close_key, _, _ in close_keys for spelling in self._spellings[close_key]]
 
     def _list_spellings(self, name: str) -> dict[ParsedName, int]:
