@@ -11,7 +11,7 @@ export type StorePurchase = {
   productId: string;
   /** iOS: the signed transaction. Android: the purchase token. */
   proof: string;
-  /** Android only: the payment is not complete. StoreKit has no transaction until it is. */
+  /** Android only: the payment is not complete, or the subscription is paused or on hold. It grants nothing. */
   isPending: boolean;
   /** iOS only, including any billing grace period. Play Billing does not report an expiry. */
   expiresAtMs?: number;

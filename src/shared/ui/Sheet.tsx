@@ -7,13 +7,14 @@ import {
 import X from 'lucide-react-native/icons/x';
 import { type PropsWithChildren, type ReactElement, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Keyboard, Platform, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { useSystemScheme } from './theme';
 import { COLORS } from './tokens';
+import { useBackButton } from './useBackButton';
 
 const CORNER_RADIUS = 24;
 const EDGE_MARGIN = 16;
@@ -54,16 +55,7 @@ export function Sheet({ isOpen, title, onClose, children }: SheetProps): ReactEl
     }
   }, [isOpen]);
 
-  useEffect(() => {
-    if (!isOpen || Platform.OS !== 'android') {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onClose();
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isOpen, onClose]);
+  useBackButton(isOpen ? onClose : null);
 
   return (
     <BottomSheetModal

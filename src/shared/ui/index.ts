@@ -24,4 +24,5 @@ export * from './theme';
 export * from './Toast';
 export * from './Toggle';
 export * from './tokens';
+export * from './useBackButton';
 export * from './useFailureToasts';

@@ -1,9 +1,9 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { useFocusEffect } from '@react-navigation/native';
-import { memo, type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
-import { BackHandler, Platform, StyleSheet, View } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import { memo, type ReactElement, useEffect, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { useColors } from '../../../shared/ui';
+import { useBackButton, useColors } from '../../../shared/ui';
 import type { BuildingSummary } from '../domain/buildingSummary';
 import { SummaryContent } from './SummaryContent';
 
@@ -16,21 +16,6 @@ interface SummarySheetProps {
   onOpenBuilding(buildingId: string): void;
   onClose(): void;
   onHeightChange(height: number): void;
-}
-
-function useAndroidBackButton(onPress: (() => void) | null): void {
-  useFocusEffect(
-    useCallback(() => {
-      if (!onPress || Platform.OS !== 'android') {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onPress();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [onPress]),
-  );
 }
 
 /** It has no backdrop, so the map above it stays usable. */
@@ -46,7 +31,7 @@ export const SummarySheet = memo(function SummarySheetContent(props: SummaryShee
   }
 
   useEffect(() => (isOpen ? sheetRef.current?.expand() : sheetRef.current?.close()), [isOpen]);
-  useAndroidBackButton(isOpen ? onClose : null);
+  useBackButton(useIsFocused() && isOpen ? onClose : null);
 
   if (!displayedSummary) {
     return null;
