@@ -25,7 +25,9 @@ def convert_to_ascii_digits(code: str) -> str:
     return "".join(str(int(digit)) for digit in code)
 
 
-EmailAddress = Annotated[str, StringConstraints(max_length=320), AfterValidator(normalize_email)]
+EmailAddress = Annotated[
+    str, Field(max_length=320, json_schema_extra={"format": "email"}), AfterValidator(normalize_email)
+]
 OneTimeCode = Annotated[
     str,
     StringConstraints(strip_whitespace=True, pattern=rf"^[0-9٠-٩۰-۹]{{{CODE_LENGTH}}}$"),
