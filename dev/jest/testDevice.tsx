@@ -15,7 +15,7 @@ import { createSnapshot } from '../snapshot.fake';
 import { FakeStorage } from '../storage.fake';
 
 // The tab navigator updates its state 32 ms after a switch.
-const TAB_TRANSITION_MS = 60;
+const TAB_TRANSITION_MS = 100;
 
 const PHONE_METRICS = {
   frame: { x: 0, y: 0, width: 390, height: 844 },
@@ -63,9 +63,13 @@ export async function launchApp(device: TestDevice): Promise<Container> {
   return container;
 }
 
+export async function waitForTabTransition(): Promise<void> {
+  await act(() => new Promise(resolve => setTimeout(resolve, TAB_TRANSITION_MS)));
+}
+
 export async function openTab(name: keyof TabParams): Promise<void> {
   fireEvent.press(await screen.findByTestId(`tab-${name}`));
-  await act(() => new Promise(resolve => setTimeout(resolve, TAB_TRANSITION_MS)));
+  await waitForTabTransition();
 }
 
 export function setOnline(device: TestDevice, isOnline: boolean): void {

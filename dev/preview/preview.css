@@ -11,16 +11,13 @@ body,
 
 /* The rules below make the browser behave as the phone does. */
 
-/* Text follows the layout's direction, and left and right alignment swap with it. */
-#root [dir='auto'] {
-  direction: inherit;
-}
-
+/* A text's first letter decides its word order, and the layout's direction decides its alignment. */
 #root .text-left {
-  text-align: start;
+  text-align: -webkit-match-parent;
 }
 
 #root .text-right {
+  direction: inherit;
   text-align: end;
 }
 

@@ -2,7 +2,6 @@ import { clsx } from 'clsx';
 import type { ReactElement } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { useIsRightToLeft } from '../i18n';
 import { useColors, useFontFamily } from './theme';
 import type { ColorName, FontSizeName, FontWeight } from './tokens';
 
@@ -41,12 +40,11 @@ export function AppText({
   ...textProps
 }: AppTextProps): ReactElement {
   const font = { fontFamily: useFontFamily(weight), color: useColors()[color] };
-  const direction = useIsRightToLeft() ? styles.rightToLeft : styles.leftToRight;
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       className={clsx(SIZE_CLASSES[size], ALIGNMENT_CLASSES[align], className)}
-      style={[font, direction, isTabular && styles.tabular, style]}
+      style={[font, isTabular && styles.tabular, style]}
       {...textProps}
     />
   );
@@ -54,6 +52,4 @@ export function AppText({
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },
-  leftToRight: { writingDirection: 'ltr' },
-  rightToLeft: { writingDirection: 'rtl' },
 });

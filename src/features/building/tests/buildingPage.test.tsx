@@ -2,7 +2,7 @@ import { act, fireEvent, screen, within } from '@testing-library/react-native';
 
 import { openBuildingPage } from '../../../../dev/jest/buildingPage';
 import { press } from '../../../../dev/jest/interactions';
-import { createTestDevice, launchApp, type TestDevice } from '../../../../dev/jest/testDevice';
+import { createTestDevice, launchApp, type TestDevice, waitForTabTransition } from '../../../../dev/jest/testDevice';
 import {
   createArea,
   createBuilding,
@@ -12,9 +12,6 @@ import {
 } from '../../../../dev/snapshot.fake';
 import type { Snapshot } from '../../catalog';
 import { SETTINGS_STORE } from '../../settings';
-
-// The tab bar updates its state on a timer after a switch.
-const TAB_TRANSITION_MS = 100;
 
 async function showPage(fields: Partial<Snapshot> = {}): Promise<TestDevice> {
   const device = createTestDevice({ snapshot: createSnapshot(fields) });
@@ -97,7 +94,7 @@ it('leads from an unknown id to Search', async () => {
   await act(async () => device.links.receiveUrl('burjlens://b/way-404'));
 
   await press(await screen.findByRole('button', { name: 'Search buildings' }));
-  await act(() => new Promise(resolve => setTimeout(resolve, TAB_TRANSITION_MS)));
+  await waitForTabTransition();
 
   expect(screen.getByTestId('search-field')).toBeOnTheScreen();
 });
