@@ -29,6 +29,8 @@ function createApiServer(port: number, dataDirectory: string) {
       DATABASE_URL: getDatabaseUrl(`burjlens_e2e_${port}`),
       DATA_DIRECTORY: dataDirectory,
       DEV_DIRECTORY: `${REPOSITORY_ROOT}/.dev/e2e-${port}`,
+      // Playwright forces colour, which would turn the progress spinner on.
+      TTY_INTERACTIVE: '0',
       SMTP_URL: `smtp://127.0.0.1:${PORTS.smtp}`,
     },
   };

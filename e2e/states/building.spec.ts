@@ -21,19 +21,8 @@ function findBuilding(snapshot: Snapshot, filter: BuildingFilter): Building {
   return snapshot.buildings.find(building => building.name && filter(building, listRows(building)))!;
 }
 
-/** The generated sample has no listings pages, so the app gets a snapshot whose areas have them. */
-async function serveListingPages(app: AppDriver, snapshot: Snapshot): Promise<void> {
-  const areas = snapshot.areas.map(area => ({ ...area, portalAreaIds: { portalA: area.id, portalB: '1' } }));
-  const body = JSON.stringify({ ...snapshot, areas });
-  const headers = { 'X-Uncompressed-Length': String(Buffer.byteLength(body)), 'Access-Control-Expose-Headers': '*' };
-  await app.page.route('**/snapshot', route => route.fulfill({ body, headers, contentType: 'application/json' }));
-}
-
-async function showBuilding(app: AppDriver, filter = isComplete, hasListings = true): Promise<void> {
+async function showBuilding(app: AppDriver, filter = isComplete): Promise<void> {
   const snapshot = await app.fetchSnapshot();
-  if (hasListings) {
-    await serveListingPages(app, snapshot);
-  }
   await app.launch();
   await app.openBuilding(findBuilding(snapshot, filter).id);
   await expect(app.page.getByTestId('building-screen')).toBeVisible();
@@ -146,7 +135,9 @@ captureState('building-portal-chooser', async app => {
 });
 
 captureState('building-listings-disabled', async app => {
-  await showBuilding(app, isComplete, false);
+  const { areas } = await app.fetchSnapshot();
+  const listedAreaIds = areas.filter(({ portalAreaIds: ids }) => ids.portalA ?? ids.portalB).map(area => area.id);
+  await showBuilding(app, (building, rows) => rows.length > 0 && !listedAreaIds.includes(building.areaId));
   await expect(app.page.getByTestId('listings-button')).toBeDisabled();
 });
 

@@ -31,6 +31,7 @@ captureState('search-results', async app => {
   await app.chooseOption(app.t('settings:bedrooms.BR2'));
   await app.page.getByTestId('budget-chip').click();
   await app.getButton(app.t('units.thousands', { value: 150 })).click();
+  await app.page.getByRole('dialog').waitFor({ state: 'detached' });
   await app.getSaveButtons().nth(1).click();
 });
 
