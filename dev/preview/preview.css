@@ -16,6 +16,10 @@ body,
   text-align: -webkit-match-parent;
 }
 
+button {
+  text-align: start;
+}
+
 #root .text-right {
   direction: inherit;
   text-align: end;

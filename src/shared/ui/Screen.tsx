@@ -31,8 +31,8 @@ export function TabHeader(
   props: PropsWithChildren<{ title: string; subtitle?: string; badge?: ReactNode }>,
 ): ReactElement {
   return (
-    <View className="min-h-14 flex-row flex-wrap items-center justify-between gap-x-3 px-4 pb-1 pt-2">
-      <View className="shrink">
+    <View className="min-h-14 flex-row items-center gap-x-3 px-4 pb-1 pt-2">
+      <View className="flex-1">
         <AppText role="heading" size="title" weight="Bold" maxFontSizeMultiplier={1.3}>
           {props.title}
         </AppText>

@@ -42,7 +42,7 @@ export function TextField({
     fontSize: FONT_SIZES.large.size,
     textAlign: useIsRightToLeft() ? 'right' : 'left',
   } as const;
-  const restingBorderClass = isFocused ? 'border-brand' : 'border-divider';
+  const restingBorderClass = isFocused ? 'border-brand' : 'border-textSecondary/30';
   return (
     <View className="gap-1.5">
       {!isLabelHidden && (

@@ -11,6 +11,8 @@ import { useCatalogText } from '../hooks/useCatalogText';
 
 // Below this width in points of unscaled text, the price goes under the name.
 const MIN_SIDE_BY_SIDE_WIDTH = 300;
+// Below this width the name needs the icon's space.
+const MIN_ICON_WIDTH = 350;
 
 interface BuildingRowProps extends Omit<PressableProps, 'children'> {
   item: PricedBuilding;
@@ -51,10 +53,10 @@ export function BuildingRow(props: BuildingRowProps): ReactElement {
         )}
         {...pressableProps}
       >
-        {!leadingControl && <IconTile icon={Building2} />}
+        {!leadingControl && width >= MIN_ICON_WIDTH && <IconTile icon={Building2} />}
         <View className={clsx('flex-1 gap-x-2', !isStacked && 'flex-row items-center')}>
           <View className={clsx(!isStacked && 'flex-1')}>
-            <AppText weight="SemiBold" numberOfLines={2}>
+            <AppText weight="SemiBold" numberOfLines={3}>
               {name}
             </AppText>
             <AppText size="caption" color="textSecondary" numberOfLines={1}>

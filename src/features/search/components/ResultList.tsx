@@ -52,8 +52,8 @@ export function ResultList({
 
   return (
     <>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-4">
-        <View aria-live="polite" className="shrink flex-row items-center gap-2">
+      <View className="flex-row items-center gap-x-2 px-4">
+        <View aria-live="polite" className="flex-1 flex-row flex-wrap items-center gap-x-2 py-1">
           <SectionTitle title={t('resultCount', { count, formattedCount: formatInteger(count) })} />
           <SampleBadge />
         </View>
