@@ -25,6 +25,12 @@ button {
   text-align: end;
 }
 
+/* A covered screen keeps its layout. A list that measured its rows as 0 high would render all of them. */
+#root [aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* A text field shows focus with its own border. */
 input {
   outline: none;

@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { createInstance, type TFunction } from 'i18next';
 
 import type { FakeOptions } from '../../dev/fakeOptions';
@@ -86,8 +86,13 @@ export class AppDriver {
 
   async saveSearchResults(query: string, count: number): Promise<void> {
     await this.search(query);
-    for (let index = 0; index < count; index++) {
-      await this.getSaveButtons().nth(index).click();
+    const saveLabel = new RegExp(`^${this.t('watchlist:saveBuilding', { name: '' })}`);
+    // The list reorders its recycled rows in the document, so an index does not identify a row.
+    const unsavedButtons = this.getSaveButtons().and(this.page.getByLabel(saveLabel));
+    for (let savedCount = 0; savedCount < count; savedCount++) {
+      const button = this.page.getByTestId((await unsavedButtons.first().getAttribute('data-testid'))!);
+      await button.click();
+      await expect(button).not.toHaveAccessibleName(saveLabel);
     }
   }
 
