@@ -5,6 +5,7 @@ import { LogBox, NativeModules } from 'react-native';
 
 import { createIdentityFakes } from './account.fake';
 import { createBillingFakes } from './billing.fake';
+import { expireSnapshot } from './snapshotExpiry';
 
 const API_PORT = 8000;
 
@@ -16,8 +17,9 @@ const metroHost = new URL(NativeModules.SourceCode.getConstants().scriptURL).hos
 
 const adapters = createNativeAdapters(`http://${metroHost}:${API_PORT}`);
 
-registerApp({
+const container = registerApp({
   ...adapters,
   ...createBillingFakes({}, adapters.storage),
   ...createIdentityFakes(),
 });
+void expireSnapshot(container);

@@ -8,6 +8,7 @@ import { createRoot } from 'react-dom/client';
 import { App } from '../../src/app/App';
 import { createContainer } from '../../src/app/container';
 import { applyInitialSettings, createFakes, type Fakes } from '../fakes';
+import { expireSnapshot } from '../snapshotExpiry';
 import { createBrowserAccountAdapters } from './accountAdapters';
 import { browserStorage } from './browserStorage';
 
@@ -42,6 +43,13 @@ const container = createContainer({
   apiConfiguration: { baseUrl: `http://${location.hostname}:${Number(options.apiPort ?? DEFAULT_API_PORT)}` },
 });
 
-void applyInitialSettings(container, options).then(() =>
-  createRoot(document.getElementById('root')!).render(<App container={container} />),
-);
+async function renderApp(): Promise<void> {
+  await applyInitialSettings(container, options);
+  // Browser tests name their own server, and keep the app's daily refresh.
+  if (!options.apiPort) {
+    await expireSnapshot(container);
+  }
+  createRoot(document.getElementById('root')!).render(<App container={container} />);
+}
+
+void renderApp();

@@ -13,6 +13,7 @@ import { nativeDeviceLocale } from '../../shared/device/infrastructure/deviceLoc
 import { nativeLinks } from '../../shared/device/infrastructure/links';
 import { createLocationService } from '../../shared/device/infrastructure/locationService';
 import { createNetworkStatus } from '../../shared/device/infrastructure/networkStatus';
+import type { Container } from '../../shared/di';
 import { createKeyValueStorage } from '../../shared/storage/infrastructure/asyncStorage';
 import { App } from '../App';
 import { type Adapters, createContainer } from '../container';
@@ -40,8 +41,9 @@ export function createNativeAdapters(apiUrl: string): Adapters {
   };
 }
 
-export function registerApp(adapters: Adapters): void {
+export function registerApp(adapters: Adapters): Container {
   const container = createContainer(adapters);
   AppRegistry.registerComponent(appName, () => () => <App container={container} />);
   registerHeadlessTask(() => refreshCatalogInBackground(container));
+  return container;
 }
