@@ -26,13 +26,14 @@ captureState('search-one-character', async app => {
 });
 
 captureState('search-results', async app => {
-  await showMarinaResults(app);
+  await app.launch();
+  await app.openTab('Search');
   await app.page.getByTestId('search-screen').getByTestId('bedroom-chip').click();
   await app.chooseOption(app.t('settings:bedrooms.BR2'));
   await app.page.getByTestId('budget-chip').click();
   await app.getButton(app.t('units.thousands', { value: 150 })).click();
   await app.page.getByRole('dialog').waitFor({ state: 'detached' });
-  await app.getSaveButtons().nth(1).click();
+  await app.saveSearchResults('marina', 1);
 });
 
 for (const [filterName, testId] of [
