@@ -15,8 +15,8 @@ const UNTRANSPILED_PACKAGES = [
 
 module.exports = {
   preset: '@react-native/jest-preset',
-  roots: ['<rootDir>/src', '<rootDir>/dev'],
-  testMatch: ['**/*.{test,steps}.{ts,tsx}'],
+  roots: ['<rootDir>/src', '<rootDir>/dev', '<rootDir>/scripts'],
+  testMatch: ['**/*.{test,steps}.{js,ts,tsx}'],
   testTimeout: 60_000,
   resolver: '<rootDir>/dev/jest/resolver.js',
   setupFiles: ['reflect-metadata', 'react-native-gesture-handler/jestSetup', '@shopify/flash-list/jestSetup'],

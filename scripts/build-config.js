@@ -18,8 +18,8 @@ function hasFirebaseFile(platform) {
 }
 
 /** Like react-native-dotenv, this ignores an environment variable that is empty. */
-function readVariables() {
-  const envPath = path.join(PROJECT_ROOT, '.env');
+function readVariables(projectRoot) {
+  const envPath = path.join(projectRoot, '.env');
   const fileVariables = fs.existsSync(envPath) ? parseEnv(fs.readFileSync(envPath, 'utf8')) : {};
   const overrides = Object.entries(process.env).filter(([, value]) => value !== '');
   return { ...fileVariables, ...Object.fromEntries(overrides) };
@@ -69,7 +69,7 @@ function printBuildConfig() {
   if (platform !== 'android' && platform !== 'ios') {
     throw new Error(`platform must be "android" or "ios", but is "${platform}"`);
   }
-  const variables = readVariables();
+  const variables = readVariables(PROJECT_ROOT);
   const errors = listErrors(platform, variables, values.release);
   if (errors.length > 0) {
     // Xcode lists the lines that start with "error:".
@@ -84,4 +84,4 @@ if (require.main === module) {
   printBuildConfig();
 }
 
-module.exports = { hasFirebaseFile };
+module.exports = { hasFirebaseFile, readVariables };
