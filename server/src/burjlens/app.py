@@ -13,16 +13,18 @@ from burjlens.entitlements import endpoints as entitlements
 from burjlens.errors import ErrorResponse, register_error_handlers
 from burjlens.events import endpoints as events
 from burjlens.pages import endpoints as pages
+from burjlens.provider_limits import ProviderSemaphores
 from burjlens.registry_uploads import endpoints as registry_uploads
 from burjlens.snapshots import endpoints as snapshots
 from burjlens.watchlists import endpoints as watchlists
 
 
 @asynccontextmanager
-async def manage_engine(app: FastAPI) -> AsyncIterator[None]:
+async def manage_resources(app: FastAPI) -> AsyncIterator[None]:
     with open_engine(app.state.settings.database_url) as engine:
         app.state.engine = engine
         app.state.session_semaphore = asyncio.Semaphore(MAX_REQUEST_SESSION_COUNT)
+        app.state.provider_semaphores = ProviderSemaphores()
         yield
 
 
@@ -31,7 +33,7 @@ def create_api() -> FastAPI:
     app = FastAPI(
         title="BurjLens API",
         version="1.0.0",
-        lifespan=manage_engine,
+        lifespan=manage_resources,
         responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
         docs=None,

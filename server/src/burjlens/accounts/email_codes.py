@@ -4,6 +4,7 @@ import hmac
 import secrets
 from dataclasses import dataclass
 from datetime import timedelta
+from functools import partial
 from typing import Annotated
 
 from fastapi import BackgroundTasks, Depends, Request
@@ -18,6 +19,7 @@ from burjlens.accounts.schemas import CODE_LENGTH, Language
 from burjlens.config import AppSettings
 from burjlens.database import DatabaseSession
 from burjlens.errors import ApiError
+from burjlens.provider_limits import get_provider_semaphores, run_with_semaphore
 
 CODE_LIFETIME = timedelta(minutes=10)
 MAX_ATTEMPT_COUNT = 5
@@ -35,6 +37,7 @@ class EmailCodeService:
     rate_limits: Annotated[RateLimitSettings, Depends(get_rate_limits)]
     client_key: Annotated[str, Depends(get_client_key)]
     background_tasks: BackgroundTasks
+    request: Request
 
     def send_code(self, email: str, purpose: CodePurpose, language: Language) -> None:
         """Replaces the previous code. The mail is sent after the response."""
@@ -55,7 +58,8 @@ class EmailCodeService:
         self.session.commit()
 
         message = create_code_message(self.settings.mail_from, email, code, purpose, language)
-        self.background_tasks.add_task(send_message, self.settings, message)
+        semaphore = get_provider_semaphores(self.request).mail
+        self.background_tasks.add_task(run_with_semaphore, semaphore, partial(send_message, self.settings, message))
 
     def consume_code(self, email: str, purpose: CodePurpose, code: str) -> None:
         """Raises ApiError unless `code` is valid. The code is spent when the caller commits."""

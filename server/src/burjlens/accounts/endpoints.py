@@ -10,7 +10,7 @@ from burjlens.accounts.config import AppleSettings, GoogleSettings, RateLimitSet
 from burjlens.accounts.dependencies import CurrentAccount, SignedClaims, get_current_account
 from burjlens.accounts.email_codes import EmailCodes
 from burjlens.accounts.google import GoogleIdentity, create_google_client
-from burjlens.accounts.jobs import revoke_queued_apple_tokens
+from burjlens.accounts.jobs import schedule_apple_revocations
 from burjlens.accounts.mail import CodePurpose
 from burjlens.accounts.models import Account, Provider
 from burjlens.accounts.schemas import (
@@ -22,6 +22,7 @@ from burjlens.accounts.schemas import (
 from burjlens.accounts.sessions import create_session_token, revoke_session
 from burjlens.config import AppSettings, Settings
 from burjlens.database import DatabaseSession
+from burjlens.provider_limits import limit_apple_requests, limit_google_requests
 
 
 @asynccontextmanager
@@ -56,12 +57,12 @@ def verify_email_code(
 
 
 # Dependencies run in order, so a request that waits for Apple or Google holds no database session.
-@router.post("/auth/apple")
+@router.post("/auth/apple", dependencies=[Depends(limit_apple_requests)])
 def sign_in_with_apple(identity: AppleIdentity, session: DatabaseSession, settings: AppSettings) -> SignInResponse:
     return complete_sign_in(session, service.link_identity(session, identity), settings)
 
 
-@router.post("/auth/google")
+@router.post("/auth/google", dependencies=[Depends(limit_google_requests)])
 def sign_in_with_google(identity: GoogleIdentity, session: DatabaseSession, settings: AppSettings) -> SignInResponse:
     return complete_sign_in(session, service.link_identity(session, identity), settings)
 
@@ -88,4 +89,4 @@ def delete_account(
     """Deletes the account, its sessions and its watchlist. A store subscription continues."""
     service.delete_account(session, account.id)
     session.commit()
-    background_tasks.add_task(revoke_queued_apple_tokens, request.app.state.engine, apple_client)
+    schedule_apple_revocations(background_tasks, request, apple_client)

@@ -1,5 +1,7 @@
 from datetime import timedelta
+from functools import partial
 
+from fastapi import BackgroundTasks, Request
 from sqlalchemy import Engine
 from sqlmodel import Session, col, delete, select
 
@@ -14,6 +16,7 @@ from burjlens.accounts.models import (
     UsedNonce,
     get_current_time,
 )
+from burjlens.provider_limits import get_provider_semaphores, run_with_semaphore
 
 MAX_RETRY_DELAY_MINUTES = 6 * 60
 
@@ -48,6 +51,11 @@ def revoke_queued_apple_tokens(engine: Engine, client: AppleClient | None) -> No
     with Session(engine) as session:
         while client and revoke_next_apple_token(session, client):
             pass
+
+
+def schedule_apple_revocations(background_tasks: BackgroundTasks, request: Request, client: AppleClient | None) -> None:
+    revoke_tokens = partial(revoke_queued_apple_tokens, request.app.state.engine, client)
+    background_tasks.add_task(run_with_semaphore, get_provider_semaphores(request).apple, revoke_tokens)
 
 
 def delete_expired_rows(engine: Engine) -> None:

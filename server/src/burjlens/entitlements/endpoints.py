@@ -1,4 +1,4 @@
-from fastapi import APIRouter, BackgroundTasks, Request
+from fastapi import APIRouter, BackgroundTasks, Depends, Request
 
 from burjlens.accounts.dependencies import BearerCredentials, CurrentAccount
 from burjlens.accounts.rate_limits import enforce_rate_limit
@@ -13,6 +13,7 @@ from burjlens.entitlements.schemas import (
     GoogleNotificationRequest,
     GooglePurchaseRequest,
 )
+from burjlens.provider_limits import limit_apple_requests, limit_google_requests
 
 # Each submission spends the Play Developer API quota that all accounts share.
 MAX_HOURLY_GOOGLE_SUBMISSIONS = 60
@@ -26,7 +27,7 @@ def get_entitlement(account: CurrentAccount, session: DatabaseSession) -> Entitl
         return service.get_entitlement(session, account.id)
 
 
-@router.post("/purchases/apple")
+@router.post("/purchases/apple", dependencies=[Depends(limit_apple_requests)])
 def submit_apple_purchase(
     body: ApplePurchaseRequest, account: CurrentAccount, app_store: AppStore, session: DatabaseSession
 ) -> EntitlementResponse:
@@ -37,7 +38,7 @@ def submit_apple_purchase(
         return service.get_entitlement(session, account.id)
 
 
-@router.post("/purchases/google")
+@router.post("/purchases/google", dependencies=[Depends(limit_google_requests)])
 def submit_google_purchase(
     body: GooglePurchaseRequest,
     account: CurrentAccount,
@@ -55,7 +56,7 @@ def submit_google_purchase(
         return service.get_entitlement(session, account.id)
 
 
-@router.post("/notifications/apple", status_code=204)
+@router.post("/notifications/apple", status_code=204, dependencies=[Depends(limit_apple_requests)])
 def receive_apple_notification(body: AppleNotificationRequest, app_store: AppStore, session: DatabaseSession) -> None:
     """App Store Server Notifications, version 2. The payload's signature authenticates the call."""
     if state := app_store.verify_notification(body.signed_payload):
@@ -63,7 +64,7 @@ def receive_apple_notification(body: AppleNotificationRequest, app_store: AppSto
         session.commit()
 
 
-@router.post("/notifications/google", status_code=204)
+@router.post("/notifications/google", status_code=204, dependencies=[Depends(limit_google_requests)])
 def receive_google_notification(
     body: GoogleNotificationRequest, credentials: BearerCredentials, play_store: PlayStore, session: DatabaseSession
 ) -> None:

@@ -9,7 +9,7 @@ from pydantic import ValidationError
 from burjlens.accounts import service
 from burjlens.accounts.apple import OptionalAppleClient
 from burjlens.accounts.email_codes import EmailCodes
-from burjlens.accounts.jobs import revoke_queued_apple_tokens
+from burjlens.accounts.jobs import schedule_apple_revocations
 from burjlens.accounts.mail import CodePurpose
 from burjlens.accounts.schemas import EmailCodeRequest, EmailCodeVerification
 from burjlens.database import DatabaseSession
@@ -61,5 +61,5 @@ def confirm_deletion(
     if account_id:
         service.delete_account(session, account_id)
     session.commit()
-    background_tasks.add_task(revoke_queued_apple_tokens, request.app.state.engine, apple_client)
+    schedule_apple_revocations(background_tasks, request, apple_client)
     return pages.render_page("deletion_result", email=form.email, is_deleted=account_id is not None)
