@@ -49,7 +49,7 @@ async function simulateBehavior(behavior: Availability | PurchaseOutcome): Promi
   if (behavior === 'stalled') {
     await new Promise(() => {});
   }
-  if (behavior === 'cancelled' || behavior === 'offline' || behavior === 'refused') {
+  if (behavior === 'cancelled' || behavior === 'offline' || behavior === 'refused' || behavior === 'suspended') {
     throw new BillingError(behavior, `The fake store is set to "${behavior}"`);
   }
 }

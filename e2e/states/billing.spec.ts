@@ -70,6 +70,11 @@ captureState('paywall-failed', async app => {
   await expectVisible(app, 'outcome-purchaseRefused');
 });
 
+captureState('paywall-suspended', async app => {
+  await subscribe(app, 'suspended');
+  await expectVisible(app, 'outcome-suspended');
+});
+
 captureState('paywall-purchased', async app => {
   await subscribe(app, 'purchased');
   await expectVisible(app, 'continue-button');

@@ -13,6 +13,8 @@ export type StorePurchase = {
   proof: string;
   /** Android only: the payment is not complete, or the subscription is paused or on hold. It grants nothing. */
   isPending: boolean;
+  /** Android only: the subscription is paused or on hold, which the user resolves in Google Play. */
+  isSuspended?: boolean;
   /** iOS only, including any billing grace period. Play Billing does not report an expiry. */
   expiresAtMs?: number;
 };

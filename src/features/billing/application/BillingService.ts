@@ -3,7 +3,7 @@ import type { Entitlement, Store } from '../domain/entitlement';
 import type { Offer } from '../domain/offers';
 import type { PlanId } from '../domain/plans';
 
-export type BillingFailure = 'cancelled' | 'offline' | 'refused';
+export type BillingFailure = 'cancelled' | 'offline' | 'refused' | 'suspended';
 
 export class BillingError extends Error {
   constructor(

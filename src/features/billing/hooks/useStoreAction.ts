@@ -15,6 +15,7 @@ export type StoreOutcome =
   | 'nothingToRestore'
   | 'cancelled'
   | 'offline'
+  | 'suspended'
   | 'purchaseRefused'
   | 'restoreRefused';
 

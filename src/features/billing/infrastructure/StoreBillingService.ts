@@ -57,6 +57,9 @@ export class StoreBillingService implements BillingService {
     if (purchases.some(({ expiresAtMs }) => expiresAtMs !== undefined && expiresAtMs <= Date.now())) {
       throw new BillingError('refused', `The store returned an expired transaction for planId ${planId}`);
     }
+    if (!delivered && purchases.some(({ isSuspended }) => isSuspended)) {
+      throw new BillingError('suspended', `The subscription to planId ${planId} is paused or on hold`);
+    }
     return delivered ?? 'pending';
   }
 
@@ -88,7 +91,7 @@ export class StoreBillingService implements BillingService {
     try {
       return await this.nativeModule.purchase(planId, replaced?.productId ?? null, replaced?.proof ?? null);
     } catch (error) {
-      // It was bought on another device, or an earlier payment for it is still pending.
+      // It was bought on another device, it is suspended, or an earlier payment for it is still pending.
       const purchases = getErrorCode(error) === 'already_owned' ? await this.getPurchases() : [];
       const matchingPurchases = purchases.filter(({ productId }) => productId === planId);
       if (matchingPurchases.length === 0) {

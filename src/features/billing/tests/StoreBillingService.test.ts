@@ -169,6 +169,13 @@ describe('purchase', () => {
     expect(await service.purchase('burjlens.pro.monthly')).toMatchObject({ proof: 'pro-proof' });
   });
 
+  it('reports a plan that is already owned but paused or on hold as suspended', async () => {
+    const { nativeModule, service } = createService([{ ...PRO, isPending: true, isSuspended: true }]);
+    nativeModule.purchase.mockRejectedValue(createNativeError('already_owned'));
+
+    await expect(service.purchase('burjlens.pro.monthly')).rejects.toMatchObject({ failure: 'suspended' });
+  });
+
   it('retries an acknowledgement that timed out, and gives one entitlement', async () => {
     const { nativeModule, service } = createService([PRO]);
     nativeModule.purchase.mockResolvedValue([PRO]);

@@ -120,7 +120,8 @@ describe('a purchase', () => {
   it.each([
     ['offline', /^Couldn’t reach the store/],
     ['refused', /^The store couldn’t complete the purchase/],
-  ])('says why it failed when the store is %s', async (purchaseOutcome, expected) => {
+    ['suspended', /^You already have this plan, but it is paused/],
+  ])('says why it failed when the outcome is %s', async (purchaseOutcome, expected) => {
     await openPaywall({ purchaseOutcome });
 
     await pressButton(SUBSCRIBE);
