@@ -3,10 +3,14 @@ import { spawnSync } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { createServer } from 'node:net';
 import path from 'node:path';
+import { parseArgs } from 'node:util';
 
 import concurrently from 'concurrently';
 
 const PORTS = { API: 8000, Metro: 8081, preview: 5173, mailbox: 1080, SMTP: 1025 };
+// The development API accepts test logins, so other computers reach it only with --lan.
+const { values: options } = parseArgs({ options: { lan: { type: 'boolean' } } });
+const API_HOST = options.lan ? '0.0.0.0' : '127.0.0.1';
 const RUN_PYTHON = ['-C', 'server', 'run', 'python'];
 
 function exitWithMessage(message: string): never {
@@ -61,8 +65,7 @@ async function runServices(): Promise<void> {
   console.log(`Preview: http://localhost:${PORTS.preview}/?demoMode=true\nMailbox: http://localhost:${PORTS.mailbox}`);
   const { result } = concurrently(
     [
-      // Like Metro, the API listens on every interface, so that a phone on the same network reaches it.
-      { name: 'api', command: `poetry ${RUN_PYTHON.join(' ')} -m dev serve --host 0.0.0.0 --port ${PORTS.API}` },
+      { name: 'api', command: `poetry ${RUN_PYTHON.join(' ')} -m dev serve --host ${API_HOST} --port ${PORTS.API}` },
       { name: 'metro', command: `react-native start --no-interactive --port ${PORTS.Metro}` },
       { name: 'preview', command: `vite --config dev/preview/vite.config.mts --port ${PORTS.preview}` },
       { name: 'mailbox', command: `maildev --ip 127.0.0.1 --smtp ${PORTS.SMTP} --web ${PORTS.mailbox}` },
