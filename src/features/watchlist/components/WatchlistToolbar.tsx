@@ -1,7 +1,7 @@
 import Columns3 from 'lucide-react-native/icons/columns-3';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText, Button, Chip } from '../../../shared/ui';
 import { SortButton } from '../../catalog';
@@ -28,20 +28,14 @@ export function WatchlistToolbar({ selection, sortOrder, setSortOrder }: Watchli
     );
   }
   return (
-    <View className="pb-2">
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow items-center justify-between gap-2 px-4"
-      >
-        <View className="flex-row gap-2">
-          <BedroomChip />
-          {selection.canCompare && (
-            <Chip icon={Columns3} label={t('compare')} testID="compare-chip" onPress={selection.startComparison} />
-          )}
-        </View>
-        <SortButton value={sortOrder} onChange={setSortOrder} />
-      </ScrollView>
+    <View className="flex-row flex-wrap items-center justify-between gap-x-2 px-4 pb-2">
+      <View className="flex-row gap-2">
+        <BedroomChip />
+        {selection.canCompare && (
+          <Chip icon={Columns3} label={t('compare')} testID="compare-chip" onPress={selection.startComparison} />
+        )}
+      </View>
+      <SortButton value={sortOrder} onChange={setSortOrder} />
     </View>
   );
 }
