@@ -27,6 +27,8 @@ describe('the Profile screen', () => {
     await press(screen.getByRole('switch', { name: 'Demo mode' }));
 
     expect(screen.getByRole('switch', { name: 'Demo mode' })).toBeChecked();
+    await openTab('AR');
+    expect(screen.getByText('Demo')).toBeOnTheScreen();
   });
 
   it('changes the language without a restart', async () => {

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { defineFeature, loadFeature } from 'jest-cucumber';
 
-import { listRowNames, searchFor } from '../../../../dev/jest/interactions';
+import { listRowNames, press, searchFor } from '../../../../dev/jest/interactions';
 import { createTestDevice, launchApp } from '../../../../dev/jest/testDevice';
 import { createBuilding, createEstimate, createSnapshot } from '../../../../dev/snapshot.fake';
 
@@ -17,8 +17,8 @@ defineFeature(loadFeature('./search.feature', { loadRelativePath: true }), test 
 
     when(/^I search for "(.*)" and sort by "(.*)"$/, async (query: string, sortLabel: string) => {
       await searchFor(query);
-      fireEvent.press(await screen.findByTestId('sort-button'));
-      fireEvent.press(await screen.findByRole('radio', { name: sortLabel }));
+      await press(await screen.findByTestId('sort-button'));
+      await press(await screen.findByRole('radio', { name: sortLabel }));
     });
 
     then(/^the results are "(.*)"$/, (names: string) => {
