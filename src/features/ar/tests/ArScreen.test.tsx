@@ -81,9 +81,9 @@ it('lists the visible buildings in view before the occluded ones', async () => {
 
   const rows = await screen.findAllByTestId(/^building-row-/);
   expect(rows.map(row => row.props.accessibilityLabel)).toEqual([
-    expect.stringMatching(/^Opera Tower, 300 m away/),
-    expect.stringMatching(/^Lake Tower, 420 m away/),
-    expect.stringMatching(/^Rear Tower, 800 m away/),
+    expect.stringMatching(/^Opera Tower, 300\u00a0m away/),
+    expect.stringMatching(/^Lake Tower, 420\u00a0m away/),
+    expect.stringMatching(/^Rear Tower, 800\u00a0m away/),
   ]);
 });
 
