@@ -9,6 +9,7 @@ export { OfflineNotice, SampleBadge } from './components/CatalogNotices';
 export { FigureTiles } from './components/FigureTiles';
 export { SortButton } from './components/SortButton';
 export { type Catalog, createCatalog } from './domain/catalog';
+export { formatFigure, markApproximate } from './domain/figureFormat';
 export { getAmountAed, getStatistics, isAreaLevel, isYieldAreaLevel, selectHeadlineFigures } from './domain/headline';
 export { priceBuilding, type PricedBuilding, sortByFigures, type SortOrder } from './domain/pricedBuilding';
 export {

@@ -8,7 +8,7 @@ import { ScrollView, View } from 'react-native';
 
 import { MISSING_VALUE, useFormatters } from '../../../shared/i18n';
 import { Card, ListRow, Message, Notice, StatTile } from '../../../shared/ui';
-import { isAreaLevel, OfflineNotice, type PriceFigures } from '../../catalog';
+import { isAreaLevel, markApproximate, OfflineNotice, type PriceFigures } from '../../catalog';
 import { CostCard } from '../../costs';
 import type { BuildingPageViewModel } from '../hooks/useBuildingScreen';
 import { ActionBar } from './ActionBar';
@@ -25,14 +25,14 @@ function Prices({ page, figures }: { page: BuildingPageViewModel; figures: Price
   const { t } = useTranslation(['building', 'common']);
   const { formatAed, formatDate, formatInteger } = useFormatters();
   const { pricePerSqftAed, sizeSqft } = figures;
-  const areaMark = pricePerSqftAed !== null && isAreaLevel(figures, 'BUY') ? '~' : '';
+  const isApproximate = pricePerSqftAed !== null && isAreaLevel(figures, 'BUY');
   return (
     <>
       <HeadlineCard figures={figures} priceMode={page.priceMode} areaName={page.areaName} />
       <OfflineNotice />
       <PriceTable rows={page.rows} selectedBedroom={figures.bedroom} onSelect={page.selectBedroom} />
       <View className="flex-row flex-wrap gap-3">
-        <StatTile isCard label={t('pricePerSqft')} value={`${areaMark}${formatAed(pricePerSqftAed)}`} />
+        <StatTile isCard label={t('pricePerSqft')} value={markApproximate(formatAed(pricePerSqftAed), isApproximate)} />
         <StatTile
           isCard
           label={t('typicalSize')}

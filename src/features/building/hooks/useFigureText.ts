@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../shared/i18n';
-import { getAmountAed, isAreaLevel, type PriceFigures, useCatalogText } from '../../catalog';
+import { formatFigure, type PriceFigures, useCatalogText } from '../../catalog';
 import type { PriceMode } from '../../settings';
 
 /** Figures in full, where lists show them compact. An area-level figure is marked "~", and a missing one is "—". */
@@ -19,14 +19,9 @@ export function useFigureText(): FigureText {
   const text = useCatalogText();
   const { formatAed, formatInteger } = useFormatters();
 
-  function createFormatter(format: (amountAed: number | null) => string): FigureText['formatAmount'] {
-    return (figures, priceMode) =>
-      `${figures && isAreaLevel(figures, priceMode) ? '~' : ''}${format(figures && getAmountAed(figures, priceMode))}`;
-  }
-
-  const formatPrice = createFormatter(formatAed);
+  const formatPrice: FigureText['formatPrice'] = (figures, priceMode) => formatFigure(figures, priceMode, formatAed);
   return {
-    formatAmount: createFormatter(formatInteger),
+    formatAmount: (figures, priceMode) => formatFigure(figures, priceMode, formatInteger),
     formatPrice,
     describeRow: figures =>
       t('table.rowDescription', {

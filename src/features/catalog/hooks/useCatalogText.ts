@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { MISSING_VALUE, useFormatters, useLanguage } from '../../../shared/i18n';
 import type { PriceMode } from '../../settings';
+import { formatFigure, markApproximate } from '../domain/figureFormat';
 import { getAmountAed, isAreaLevel, isYieldAreaLevel } from '../domain/headline';
 import type { Area, Building, Emirate, PriceFigures } from '../domain/snapshot';
 import { useCatalog } from './useCatalog';
@@ -35,14 +36,6 @@ export function useCatalogText(): CatalogText {
       return (language === 'ar' ? (entity?.nameAr ?? entity?.name) : (entity?.name ?? entity?.nameAr)) ?? null;
     }
 
-    function formatAmount(figures: PriceFigures | null, priceMode: PriceMode, format: (value: number) => string) {
-      const amountAed = figures && getAmountAed(figures, priceMode);
-      if (figures === null || amountAed === null) {
-        return MISSING_VALUE;
-      }
-      return `${isAreaLevel(figures, priceMode) ? '~' : ''}${format(amountAed)}`;
-    }
-
     const getBedroomName: CatalogText['getBedroomName'] = ({ bedroom, isStudio }) =>
       t(`bedrooms.${isStudio ? 'STUDIO' : bedroom}`);
 
@@ -51,12 +44,12 @@ export function useCatalogText(): CatalogText {
       getAreaName: areaId => getLocalName(catalog.getArea(areaId)) ?? '',
       getEmirateName: emirate => t(`emirates.${emirate}`),
       getBedroomName,
-      formatPrice: (figures, priceMode) => formatAmount(figures, priceMode, formatters.formatCompactAed),
-      formatShortPrice: (figures, priceMode) => formatAmount(figures, priceMode, formatters.formatCompact),
+      formatPrice: (figures, priceMode) => formatFigure(figures, priceMode, formatters.formatCompactAed),
+      formatShortPrice: (figures, priceMode) => formatFigure(figures, priceMode, formatters.formatCompact),
       formatYield: figures =>
         figures === null || figures.grossYieldPct === null
           ? MISSING_VALUE
-          : `${isYieldAreaLevel(figures) ? '~' : ''}${formatters.formatPercent(figures.grossYieldPct)}`,
+          : markApproximate(formatters.formatPercent(figures.grossYieldPct), isYieldAreaLevel(figures)),
       describePrice(figures, priceMode) {
         const amountAed = figures && getAmountAed(figures, priceMode);
         if (figures === null || amountAed === null) {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useFormatters } from '../../../shared/i18n';
-import { type PricedBuilding, useCatalogText } from '../../catalog';
+import { markApproximate, type PricedBuilding, useCatalogText } from '../../catalog';
 import { usePriceSelection } from '../../settings';
 import { isUnitTypeAmbiguous } from '../domain/markerSizes';
 import type { ClusterMarker } from '../domain/markerSource';
@@ -47,7 +47,7 @@ export function useMarkerText(): MarkerTextFormatter {
         const bedroom = text.getBedroomName(typicalPrice.unitType);
         const amount = formatters.formatAed(typicalPrice.amountAed);
         return {
-          price: `~${formatters.formatCompact(typicalPrice.amountAed)}`,
+          price: markApproximate(formatters.formatCompact(typicalPrice.amountAed), true),
           unitType: formatUnitType(bedroom),
           buildingCount,
           label: t(`clusterDescriptions.${priceMode}`, { buildingCount, bedroom, amount }),

@@ -6,6 +6,7 @@ import { Pressable, View } from 'react-native';
 
 import { useFormatters } from '../../../shared/i18n';
 import { AppText, Badge, Card, type FontSizeName, Icon, MAX_CONTROL_FONT_SCALE } from '../../../shared/ui';
+import { markApproximate } from '../../catalog';
 import type { ComparisonRow } from '../domain/comparison';
 import type { ComparisonColumn } from '../hooks/useCompareScreen';
 
@@ -82,7 +83,7 @@ function MetricRow({ row, columns }: { row: ComparisonRow; columns: ComparisonCo
       <View className="flex-row gap-1">
         {row.cells.map((cell, index) => {
           const { buildingId, name } = columns[index];
-          const value = `${cell.isAreaLevel ? '~' : ''}${format(cell.value)}`;
+          const value = markApproximate(format(cell.value), cell.isAreaLevel);
           return (
             <View
               key={buildingId}
